@@ -8,7 +8,7 @@ export const batteries: Article = {
   body: {
     pt: `## Como preparar e levar
 
-1. **Confira uma por uma.** Estufada, quente ou vazando? Não pegue com a mão nem ponha no coletor: veja “Em caso de acidente”.
+1. **Confira uma por uma.** Estufada, quente ou vazando? Não pegue sem luvas nem ponha no coletor: veja “Em caso de acidente”.
 2. **Cubra os polos com fita** nas de lítio e de 9 V.
 3. **Enrole a pilha botão em fita.** Guarde fora do alcance das crianças, em pote que elas não abram.
 4. **Leve em pote plástico,** seco e longe de calor, moedas e chaves. Ecoponto não recebe pilhas.
@@ -34,7 +34,7 @@ export const batteries: Article = {
 > - Não abra, não fure, não amasse nem queime pilhas e baterias.
 > - Não recarregue uma bateria estufada.
 > - Não deixe pilhas e baterias no carro estacionado.
-> - Não esvazie o ácido de uma bateria de carro.
+> - Não tire o ácido de uma bateria de carro.
 
 ## Em caso de acidente
 
@@ -43,14 +43,16 @@ export const batteries: Article = {
 - A lesão começa em cerca de 15 minutos e em 2 horas já é grave.
 - Pode não haver sintoma nenhum. Baba, dor no peito e vômito são sinais possíveis.
 - Não provoque vômito nem pingue nada no nariz ou no ouvido.
-- Não dê nada pela boca, a não ser que o 192 ou o CIATox mande.
+- Não dê comida, bebida nem mais nada pela boca, a não ser que o 192 ou o CIATox mande.
 - Leve a embalagem ou o aparelho. É preciso fazer raio X.
 
 **Centro de intoxicações:** depois do 192, fale com o CIATox do IJF, que atende 24 horas: [(85) 3255-5012](tel:+558532555012) ou [(85) 3255-5050](tel:+558532555050).
 
-**Bateria de lítio com fumaça, fogo, chiado ou estalos:** deixe onde está, tire todo mundo do local, feche as portas e ligue para os Bombeiros, [193](tel:193). Não volte: o fogo pode recomeçar. A fumaça é tóxica, e quem a respirou precisa de socorro urgente: [192](tel:192).
+**Bateria de lítio com fumaça, fogo, chiado ou estalos:** deixe onde está, tire todo mundo do local, feche as portas e ligue para os Bombeiros, [193](tel:193). Não volte: o fogo pode recomeçar. A fumaça é tóxica, e quem ficou exposto a ela precisa de socorro urgente: [192](tel:192).
 
-**Bateria de lítio esquentando demais:** só se for pequena e for seguro, tire da tomada e ponha ao ar livre, longe de portas, janelas e de tudo o que pega fogo. Se for grande, como a de bicicleta elétrica, não mexa: saia e ligue [193](tel:193). Vazamento e cheiro forte também são sinais de perigo.
+**Bateria de lítio esquentando demais:** só se for pequena e for seguro, tire da tomada e ponha ao ar livre, longe de portas, janelas e de tudo o que pega fogo. Se for grande, como a de bicicleta elétrica, não mexa: saia e ligue [193](tel:193).
+
+**Bateria de lítio vazando ou com cheiro forte:** é sinal de perigo. Pare de usar e não recarregue. Não toque sem proteger as mãos. Fale com a assistência técnica do fabricante.
 
 **Bateria de lítio estufada, mas fria:** pare de usar e não recarregue. Com as mãos protegidas, ponha em uma lata com areia seca, sem vedar. Deixe à sombra, fora dos cômodos da casa, e ligue para a assistência técnica do fabricante antes de levar.
 
@@ -120,14 +122,16 @@ Não está confirmado que a loja tenha de aceitar marcas que não vende, e nem t
 - Injury starts in about 15 minutes and is serious by 2 hours.
 - There may be no symptoms at all. Drooling, chest pain and vomiting are possible signs.
 - Do not make the person vomit or use nose or ear drops.
-- Give nothing by mouth unless 192 or CIATox tells you to.
+- Give no food, drink or anything else by mouth unless 192 or CIATox tells you to.
 - Take the packet or the device with you. An X-ray is needed.
 
 **Poison centre:** after 192, call CIATox at the IJF hospital, open 24 hours: [(85) 3255-5012](tel:+558532555012) or [(85) 3255-5050](tel:+558532555050).
 
-**Lithium battery smoking, burning, hissing or popping:** leave it where it is, get everyone out, close the doors and call the fire brigade on [193](tel:193). Stay out: it can catch fire again. The fumes are toxic, and anyone who breathed them needs urgent care: call [192](tel:192).
+**Lithium battery smoking, burning, hissing or popping:** leave it where it is, get everyone out, close the doors and call the fire brigade on [193](tel:193). Stay out: it can catch fire again. The fumes are toxic, and anyone exposed to them needs urgent care: call [192](tel:192).
 
-**Lithium battery getting very hot:** only if it is small and you can do so safely, unplug it and put it outdoors, clear of doors, windows and anything that burns. If it is large, like an e-bike's, leave it alone: get out and call [193](tel:193). Leaking and a sharp smell are danger signs too.
+**Lithium battery getting very hot:** only if it is small and you can do so safely, unplug it and put it outdoors, clear of doors, windows and anything that burns. If it is large, like an e-bike's, leave it alone: get out and call [193](tel:193).
+
+**Lithium battery leaking, or giving off a sharp smell:** this is a danger sign. Stop using it and do not charge it. Do not touch it with bare hands. Phone the maker's service centre.
 
 **Lithium battery swollen but cool:** stop using it and do not charge it. With your hands protected, pack it in dry sand in an unsealed tin. Keep it in the shade, outside your living space, and phone the maker's service centre before taking it in.
 

@@ -23,7 +23,7 @@ Redes e roupa de cama também servem para doar. Pergunte antes no ponto.
 ## Não vai aqui
 
 - **Peças mofadas ou contaminadas:** vão no lixo comum.
-- **Pano sujo de óleo de motor:** pergunte em um posto ou na troca de óleo. Veja [Óleo](/guide/oil).
+- **Pano sujo de óleo de motor:** pergunte em um posto ou na troca de óleo. Veja [Óleo e gordura](/guide/oil).
 
 > **Nunca**
 >
@@ -54,7 +54,7 @@ Hammocks and bed linen are worth giving too. Ask the point first.
 ## Does not go here
 
 - **Mouldy or contaminated clothes:** these go in the ordinary rubbish.
-- **Rags soiled with engine oil:** ask at a petrol station or oil-change shop. See [Oil](/guide/oil).
+- **Rags soiled with engine oil:** ask at a petrol station or oil-change shop. See [Oil and grease](/guide/oil).
 
 > **Never**
 >

@@ -23,7 +23,7 @@ export const debris: Article = {
 - **Telha ou caixa-d’água de amianto:** só com empresa licenciada.
 - **Tinta, solvente e outros produtos químicos:** o Ecoponto não recebe. Mantenha fechados e pergunte à Prefeitura, no [156](tel:156).
 - **Lâmpadas:** veja [Lâmpadas](/guide/lamps).
-- **Galhos e folhas:** veja [Poda](/guide/pruning).
+- **Galhos e folhas:** veja [Restos de poda](/guide/pruning).
 - **Vidro grande de janela:** pergunte antes no Ecoponto.
 
 > **Nunca**
@@ -63,7 +63,7 @@ O mesmo número recebe denúncias de descarte irregular.
 - **Asbestos roof sheets and water tanks:** these need a licensed firm.
 - **Paint, solvent and other chemicals:** Ecopontos refuse them. Keep them closed and ask the city council on [156](tel:156).
 - **Light bulbs and tubes:** see [Lamps](/guide/lamps).
-- **Branches and leaves:** see [Prunings](/guide/pruning).
+- **Branches and leaves:** see [Pruning waste](/guide/pruning).
 - **Large window panes:** ask at the Ecoponto first.
 
 > **Never**

@@ -34,7 +34,7 @@ Nem todo ponto recebe tudo, e alguns coletores de balcão são só para pilhas. 
 
 > **Nunca**
 >
-> - Não abra TV de tubo nem micro-ondas: eles guardam carga elétrica.
+> - Não desmonte TV de tubo nem micro-ondas: eles guardam carga elétrica.
 > - Não queime fios nem cabos.
 > - Não carregue nem fure uma bateria estufada.
 > - Não pegue em bateria estufada ou rompida sem proteger as mãos.
@@ -42,13 +42,17 @@ Nem todo ponto recebe tudo, e alguns coletores de balcão são só para pilhas. 
 
 ## Em caso de acidente
 
-**Bateria com fumaça, fogo, chiado ou estalos:** deixe o aparelho onde está, tire todo mundo do local, feche as portas e ligue para os Bombeiros, [193](tel:193). Não volte: o fogo pode recomeçar. A fumaça é tóxica, e quem a respirou precisa de socorro urgente: SAMU, [192](tel:192).
+**Bateria com fumaça, fogo, chiado ou estalos:** deixe o aparelho onde está, tire todo mundo do local, feche as portas e ligue para os Bombeiros, [193](tel:193). Não volte: o fogo pode recomeçar. A fumaça é tóxica, e quem ficou exposto a ela precisa de socorro urgente: SAMU, [192](tel:192).
 
-**Aparelho pequeno esquentando demais:** só se for seguro, tire da tomada e ponha ao ar livre, longe de portas, janelas e de tudo o que pega fogo. Vazamento e cheiro forte também são sinais de perigo.
+**Aparelho pequeno esquentando demais:** só se for seguro, tire da tomada e ponha ao ar livre, longe de portas, janelas e de tudo o que pega fogo.
+
+**Bateria vazando ou com cheiro forte:** é sinal de perigo. Pare de usar e não recarregue. Não toque sem proteger as mãos. Fale com a assistência técnica do fabricante.
 
 **Bateria grande esquentando, como a de bicicleta elétrica:** não mexa nela. Saia e ligue [193](tel:193).
 
-**Bateria estufada, mas fria:** pare de usar e não carregue. Com as mãos protegidas e sem desmontar o aparelho, ponha em uma lata com areia seca, sem vedar. Deixe à sombra, fora dos cômodos da casa, e ligue para a assistência técnica do fabricante antes de levar.
+**Bateria estufada, mas fria:** pare de usar e não carregue. Com as mãos protegidas, ponha o aparelho inteiro em uma lata com areia seca, sem vedar. Deixe à sombra, fora dos cômodos da casa, e ligue para a assistência técnica do fabricante antes de levar.
+
+**Pilha botão engolida, no nariz ou no ouvido:** mesmo que seja só suspeita, vá à emergência agora e ligue [192](tel:192). Não provoque vômito. Não dê nada pela boca, a não ser que o 192 mande. Há mais orientações em [Pilhas e baterias](/guide/batteries).
 
 ## Por que importa
 
@@ -75,7 +79,7 @@ Apagar os dados é responsabilidade sua, e a entrega é definitiva.
 - [FDA, EUA: descarte de cigarros eletrônicos](https://fda.gov/tobacco-products/products-ingredients-components/tips-safe-disposal-e-cigarettes-and-e-liquid-waste)`,
     en: `## Prepare and carry it
 
-1. **Check the battery first.** Swollen, leaking or very hot? Do not switch it on, charge it or take it to a bin: see “In an accident”.
+1. **Check the battery first.** Swollen, leaking or very hot? Do not switch it on, charge it or take it to a collection bin: see “In an accident”.
 2. **Erase your data.** Back up, sign out and reset to factory settings.
 3. **Take out loose batteries and cartridges.** A lithium pack stays inside.
 4. **Carry it whole and switched off,** apart from other waste. For anything large, phone the point first.
@@ -101,7 +105,7 @@ Not every point takes everything, and some countertop bins are for batteries onl
 
 > **Never**
 >
-> - Do not open a tube TV or a microwave: they store an electric charge.
+> - Do not take apart a tube TV or a microwave: they store an electric charge.
 > - Do not burn wires or cables.
 > - Do not charge or pierce a swollen battery.
 > - Do not touch a swollen or split battery with bare hands.
@@ -109,13 +113,17 @@ Not every point takes everything, and some countertop bins are for batteries onl
 
 ## In an accident
 
-**A battery smoking, burning, hissing or popping:** leave the device where it is, get everyone out, close the doors and call the fire brigade on [193](tel:193). Stay out: it can catch fire again. The fumes are toxic, and anyone who breathed them needs urgent care: call an ambulance (SAMU) on [192](tel:192).
+**A battery smoking, burning, hissing or popping:** leave the device where it is, get everyone out, close the doors and call the fire brigade on [193](tel:193). Stay out: it can catch fire again. The fumes are toxic, and anyone exposed to them needs urgent care: call an ambulance (SAMU) on [192](tel:192).
 
-**A small device getting very hot:** only if it is safe, unplug it and put it outdoors, clear of doors, windows and anything that burns. Leaking and a sharp smell are danger signs too.
+**A small device getting very hot:** only if it is safe, unplug it and put it outdoors, clear of doors, windows and anything that burns.
+
+**A battery leaking, or giving off a sharp smell:** this is a danger sign. Stop using it and do not charge it. Do not touch it with bare hands. Phone the maker's service centre.
 
 **A large battery getting hot, such as an e-bike's:** leave it alone. Get out and call [193](tel:193).
 
-**A battery that is swollen but cool:** stop using it and do not charge it. With your hands protected, and without taking the device apart, pack it in dry sand in an unsealed tin. Keep it in the shade, outside your living space, and phone the maker's service centre before taking it in.
+**A battery that is swollen but cool:** stop using it and do not charge it. With your hands protected, pack the whole device in dry sand in an unsealed tin. Keep it in the shade, outside your living space, and phone the maker's service centre before taking it in.
+
+**A button cell swallowed, or in a nose or ear:** even if you only suspect it, go to an emergency department now and call [192](tel:192). Do not make the person vomit. Give nothing by mouth unless 192 tells you to. There is more under [Batteries](/guide/batteries).
 
 ## Why it matters
 

@@ -62,7 +62,7 @@ The map shows both kinds of place. Read the point's note before you set off.
 
 - **Fridges and cookers:** see [Appliances](/guide/appliances).
 - **TVs and computers:** see [Electronics](/guide/electronics).
-- **Building waste:** see [Debris](/guide/debris).
+- **Building waste:** see [Construction debris](/guide/debris).
 - **Loose mirrors and panes:** wrap, label and put in the ordinary rubbish. For a large one, ask at an Ecoponto.
 
 > **Never**

@@ -23,7 +23,7 @@ export const glass: Article = {
 - **Lâmpadas, de qualquer tipo:** veja [Lâmpadas](/guide/lamps).
 - **Espelho, vidro de janela e louça:** embrulhe, identifique e ponha no lixo comum. Se a peça for grande, pergunte em um Ecoponto.
 - **Refratário, cristal e vidro de carro:** não são vidro de embalagem. Pergunte à Prefeitura, no [156](tel:156).
-- **Ampolas e frascos de remédio:** pergunte na farmácia e veja [Medicamentos](/guide/medicines).
+- **Ampolas e frascos de remédio:** pergunte na farmácia e veja [Remédios](/guide/medicines).
 - **Termômetro de mercúrio:** guarde em estojo rígido e pergunte no [156](tel:156).
 - **Garrafa retornável:** devolva a quem vendeu.
 

@@ -27,7 +27,7 @@ Os pontos são para lâmpadas de uso doméstico. Se não souber o tipo, trate co
 
 - **Fluorescente quebrada:** feche em um pote de vidro, como explicado abaixo, e pergunte ao ponto antes de levar.
 - **Incandescente e halógena:** não têm mercúrio. Se nenhum ponto aceitar, embrulhe bem e ponha no lixo comum.
-- **Termômetro de mercúrio:** guarde em estojo rígido e pergunte à prefeitura (em Fortaleza, [156](tel:156)). Se quebrou, veja o que fazer em [Medicamentos](/guide/medicines).
+- **Termômetro de mercúrio:** guarde em estojo rígido e pergunte à prefeitura (em Fortaleza, [156](tel:156)). Se quebrou, veja o que fazer em [Remédios](/guide/medicines).
 
 > **Nunca**
 >

@@ -11,7 +11,7 @@ export const medicines: Article = {
 1. **Separe agulhas, seringas e lancetas.** Elas não vão neste coletor: leve a um posto de saúde, em pote rígido com tampa.
 2. **Deixe o remédio na embalagem:** cartela, frasco ou bisnaga. Tire seus dados pessoais.
 3. **Guarde trancado** até levar. Um só comprimido pode matar uma criança.
-4. **Entregue na farmácia.** Controlados, quimioterápicos, bombinhas e adesivos de fentanil vão na mão do farmacêutico.
+4. **Leve a uma farmácia com coletor.** Entregue ao farmacêutico os controlados, quimioterápicos, bombinhas e adesivos de fentanil.
 
 ## Vai aqui
 
@@ -19,7 +19,7 @@ export const medicines: Article = {
 - Remédios manipulados
 - As cartelas, os frascos e as bisnagas deles
 
-**Adesivo de fentanil pode matar uma criança mesmo depois de usado.** Dobre cola com cola, siga a bula, guarde trancado e leve logo ao farmacêutico. Nunca jogue no lixo.
+**Adesivo de fentanil pode matar uma criança mesmo depois de usado.** Dobre com o lado da cola para dentro, siga a bula, guarde trancado e leve logo ao farmacêutico. Nunca jogue no lixo.
 
 ## Não vai aqui
 
@@ -85,7 +85,7 @@ A regra federal exige apenas um ponto em farmácia a cada 10 mil habitantes (Dec
 1. **Set aside needles, syringes and lancets.** They do not go in this bin: take them to a health post in a rigid, lidded container.
 2. **Leave medicine in its packaging:** blister, bottle or tube. Remove your personal details.
 3. **Lock it away** until you go. One pill can kill a child.
-4. **Take it to the pharmacy.** Hand controlled drugs, chemotherapy, inhalers and fentanyl patches to the pharmacist.
+4. **Take it to a pharmacy with a bin.** Hand controlled drugs, chemotherapy, inhalers and fentanyl patches to the pharmacist.
 
 ## Goes here
 

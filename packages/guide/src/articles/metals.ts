@@ -26,7 +26,7 @@ export const metals: Article = {
 - **Aerossol ou lata de tinta com produto:** use até o fim, ou mantenha fechado e pergunte à Prefeitura, no [156](tel:156).
 - **Pilhas e baterias:** veja [Pilhas e baterias](/guide/batteries).
 - **Aparelhos elétricos:** veja [Eletrônicos](/guide/electronics).
-- **Agulhas de injeção:** vão para o posto de saúde, em pote rígido. Veja como em [Medicamentos](/guide/medicines).
+- **Agulhas de injeção:** vão para o posto de saúde, em pote rígido. Veja como em [Remédios](/guide/medicines).
 - **Palha de aço:** vai no lixo comum.
 - **Munição:** não mexa. Ligue para a polícia, [190](tel:190).
 

@@ -50,7 +50,7 @@ Se for banha ou outra gordura sólida, pergunte antes no ponto.
 
 ## Por que importa
 
-Na pia, o óleo de cozinha entope os canos, atrapalha o tratamento do esgoto e prejudica a vida na água. Entregue em um ponto, vira biodiesel ou sabão.
+Na pia, o óleo de cozinha entope os canos, atrapalha o tratamento do esgoto e prejudica a vida na água. Quando chega a um ponto de coleta, vira biodiesel ou sabão.
 
 O óleo de motor usado pode conter substâncias que causam câncer. É proibido despejá-lo no solo, na água ou no esgoto.
 

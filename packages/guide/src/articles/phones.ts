@@ -24,7 +24,7 @@ export const phones: Article = {
 
 **Para apagar um Android:** faça backup, remova a conta Google e busque “redefinir” nas Configurações.
 
-**Se o celular não liga:** remova o aparelho das suas contas pela internet e troque as senhas.
+**Se o celular não liga ou está danificado:** remova o aparelho das suas contas pela internet e troque as senhas.
 
 ## Não vai aqui
 
@@ -42,9 +42,11 @@ export const phones: Article = {
 
 ## Em caso de acidente
 
-**Fumaça, fogo, chiado ou estalos:** deixe o aparelho onde está, tire todo mundo do local, feche as portas e ligue para os Bombeiros, [193](tel:193). Não volte: o fogo pode recomeçar. A fumaça é tóxica, e quem a respirou precisa de socorro urgente: SAMU, [192](tel:192).
+**Fumaça, fogo, chiado ou estalos:** deixe o aparelho onde está, tire todo mundo do local, feche as portas e ligue para os Bombeiros, [193](tel:193). Não volte: o fogo pode recomeçar. A fumaça é tóxica, e quem ficou exposto a ela precisa de socorro urgente: SAMU, [192](tel:192).
 
-**Esquentando demais:** só se for seguro, tire da tomada e ponha o aparelho ao ar livre, longe de portas, janelas e de tudo o que pega fogo. Vazamento e cheiro forte também são sinais de perigo.
+**Esquentando demais:** só se for seguro, tire da tomada e ponha o aparelho ao ar livre, longe de portas, janelas e de tudo o que pega fogo.
+
+**Vazando ou com cheiro forte:** é sinal de perigo. Pare de usar e não recarregue. Não toque sem proteger as mãos. Fale com a assistência técnica do fabricante.
 
 **Estufado, mas frio:** pare de usar e não carregue. Com as mãos protegidas, ponha em uma lata com areia seca, sem vedar. Deixe à sombra, fora dos cômodos da casa, e ligue para a assistência técnica do fabricante antes de levar.
 
@@ -70,7 +72,7 @@ Apagar os dados é responsabilidade sua, e a entrega é definitiva (arts. 31 e 3
 - [Call2Recycle: baterias danificadas](https://call2recycle.ca/faqs/category/ddr-batteries/)`,
     en: `## Prepare and carry it
 
-1. **Check the battery first.** Swollen, leaking or very hot? Do not switch it on, charge it or take it to a bin: see “In an accident”.
+1. **Check the battery first.** Swollen, leaking or very hot? Do not switch it on, charge it or take it to a collection bin: see “In an accident”.
 2. **Save what is yours.** Back up, chats included. Move your bank, Pix and gov.br access and two-step codes.
 3. **Sign out, then reset it** to factory settings. Deleting files is not enough.
 4. **Take out the SIM and memory card.**
@@ -86,7 +88,7 @@ Apagar os dados é responsabilidade sua, e a entrega é definitiva (arts. 31 e 3
 
 **To erase an Android phone:** back up, remove the Google account, then search Settings for “reset”.
 
-**If the phone is dead:** remove it from your accounts online and change your passwords.
+**If the phone is dead or damaged:** remove it from your accounts online and change your passwords.
 
 ## Does not go here
 
@@ -104,9 +106,11 @@ Apagar os dados é responsabilidade sua, e a entrega é definitiva (arts. 31 e 3
 
 ## In an accident
 
-**Smoke, flames, hissing or popping:** leave the phone where it is, get everyone out, close the doors and call the fire brigade on [193](tel:193). Stay out: it can catch fire again. The fumes are toxic, and anyone who breathed them needs urgent care: call an ambulance (SAMU) on [192](tel:192).
+**Smoke, flames, hissing or popping:** leave the phone where it is, get everyone out, close the doors and call the fire brigade on [193](tel:193). Stay out: it can catch fire again. The fumes are toxic, and anyone exposed to them needs urgent care: call an ambulance (SAMU) on [192](tel:192).
 
-**Getting very hot:** only if it is safe, unplug the phone and put it outdoors, clear of doors, windows and anything that burns. Leaking and a sharp smell are danger signs too.
+**Getting very hot:** only if it is safe, unplug the phone and put it outdoors, clear of doors, windows and anything that burns.
+
+**Leaking, or giving off a sharp smell:** this is a danger sign. Stop using it and do not charge it. Do not touch it with bare hands. Phone the maker's service centre.
 
 **Swollen but cool:** stop using it and do not charge it. With your hands protected, pack it in dry sand in an unsealed tin. Keep it in the shade, outside your living space, and phone the maker's service centre before taking it in.
 

@@ -21,10 +21,10 @@ Se for isopor, cano de PVC ou embalagem metalizada, como a de salgadinho, pergun
 
 ## Não vai aqui
 
-- **Frasco de óleo de motor:** leve a quem vende lubrificante. Veja [Óleo](/guide/oil).
+- **Frasco de óleo de motor:** leve a quem vende lubrificante. Veja [Óleo e gordura](/guide/oil).
 - **Embalagem de veneno:** siga o rótulo. A de agrotóxico volta a quem vendeu; se for de uso doméstico, ligue para o fabricante.
 - **Cartucho e toner:** veja [Cartuchos](/guide/cartridges).
-- **Seringas:** vão para o posto de saúde, em pote rígido. Veja como em [Medicamentos](/guide/medicines).
+- **Seringas:** vão para o posto de saúde, em pote rígido. Veja como em [Remédios](/guide/medicines).
 - **Fralda, esponja e cabo de panela:** vão no lixo comum.
 
 > **Nunca**
@@ -61,7 +61,7 @@ For polystyrene foam, PVC pipe or metallised wrappers such as crisp packets, ask
 
 ## Does not go here
 
-- **Engine-oil bottles:** take them to a lubricant seller. See [Oil](/guide/oil).
+- **Engine-oil bottles:** take them to a lubricant seller. See [Oil and grease](/guide/oil).
 - **Pesticide containers:** follow the label. Farm products go back to the seller; for household poisons, phone the maker.
 - **Ink and toner:** see [Cartridges](/guide/cartridges).
 - **Syringes:** these go to a health post in a rigid container. See how under [Medicines](/guide/medicines).

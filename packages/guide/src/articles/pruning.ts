@@ -57,7 +57,7 @@ Denuncie o descarte irregular pelo [156](tel:156).
 ## Does not go here
 
 - **Food scraps:** Ecopontos refuse them. They go in the ordinary rubbish.
-- **Brick and concrete:** see [Debris](/guide/debris).
+- **Brick and concrete:** see [Construction debris](/guide/debris).
 - **Wooden furniture:** see [Furniture](/guide/furniture).
 - **Garden pesticides and their containers:** follow the label and phone the maker.
 

@@ -21,7 +21,7 @@ Se forem muitos ou muito grandes, pergunte antes no ponto.
 ## Não vai aqui
 
 - **Bateria de carro ou moto:** devolva a quem vende. Veja [Pilhas e baterias](/guide/batteries).
-- **Óleo de motor:** devolva a quem vende lubrificante. Veja [Óleo](/guide/oil).
+- **Óleo de motor:** devolva a quem vende lubrificante. Veja [Óleo e gordura](/guide/oil).
 
 > **Nunca**
 >
@@ -55,7 +55,7 @@ If you have many, or very large ones, ask the point first.
 ## Does not go here
 
 - **Car and motorcycle batteries:** return them to a seller. See [Batteries](/guide/batteries).
-- **Engine oil:** return it to a lubricant seller. See [Oil](/guide/oil).
+- **Engine oil:** return it to a lubricant seller. See [Oil and grease](/guide/oil).
 
 > **Never**
 >
