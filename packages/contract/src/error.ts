@@ -1,0 +1,24 @@
+import { z } from "zod";
+
+/** Every error that the API answers, with its status. The app words them from the code. */
+export const ERRORS = {
+  invalid_input: [400, "Some fields are not valid."],
+  outside_brazil: [400, "The position is outside Brazil."],
+  outside_service_area: [400, "Outside Fortaleza only lamp collection points can be registered."],
+  not_found: [404, "Not found."],
+  too_large: [413, "The request body is over 64 KB."],
+  internal: [500, "Something went wrong on the server."],
+  unavailable: [503, "The service is unavailable. Try again shortly."],
+} as const;
+
+export type ErrorCode = keyof typeof ERRORS;
+
+export const errorSchema = z
+  .object({
+    code: z.string(),
+    message: z.string(),
+    fields: z.record(z.string(), z.string()).optional(),
+  })
+  .meta({ id: "Error" });
+
+export type ErrorReply = z.infer<typeof errorSchema>;

@@ -1,0 +1,6 @@
+export * from "./category";
+export * from "./error";
+export * from "./fields";
+export * from "./health";
+export * from "./hours";
+export * from "./point";
