@@ -1,0 +1,32 @@
+import { bodyLimit } from "hono/body-limit";
+import { compress } from "hono/compress";
+import { etag } from "hono/etag";
+import { watchCatalogue } from "./catalogue/watch-catalogue";
+import { ApiError } from "./http/api-error";
+import { createRouter } from "./http/router";
+import { answerError } from "./middleware/errors";
+import { logRequests } from "./middleware/request-log";
+import { catalogueRoutes } from "./routes/catalogue.routes";
+import { serveDocs } from "./routes/docs.routes";
+import { healthRoutes } from "./routes/health.routes";
+import type { Services } from "./services";
+
+const MAX_BODY_BYTES = 64 * 1024;
+
+export function createApp(services: Services) {
+  const app = createRouter();
+  const catalogue = watchCatalogue(services.db);
+
+  app.use(logRequests(services.logger), compress(), etag());
+  app.use(
+    bodyLimit({ maxSize: MAX_BODY_BYTES, onError: (c) => new ApiError("too_large").answer(c) }),
+  );
+
+  app.route("/", healthRoutes(services));
+  app.route("/", catalogueRoutes(catalogue));
+  serveDocs(app);
+
+  app.notFound((c) => new ApiError("not_found").answer(c));
+  app.onError(answerError(services.logger));
+  return app;
+}

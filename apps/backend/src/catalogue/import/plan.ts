@@ -1,0 +1,90 @@
+import type { Point } from "@ondeixo/contract";
+import { fold, metersBetween } from "@ondeixo/rules";
+import { isEqual } from "es-toolkit";
+import { ownIdentity } from "../identity";
+import { FARTHEST_TWIN_METERS, pairTwins } from "./likeness";
+import { mergeRow } from "./merge";
+import type { ImportedFields, ParsedRow } from "./parse-rows";
+
+type ImportRecord = { identity: string; point_id: string | null; fields: ImportedFields };
+export type Known = { points: Point[]; records: ImportRecord[] };
+
+export type Step = { row: ParsedRow; why?: string } & (
+  | { outcome: "added" | "unchanged" | "edited" | "removed" | "duplicate" | "invalid" }
+  | {
+      outcome: "updated";
+      point: Point;
+      changes: Partial<ParsedRow["point"]>;
+      fields: ImportedFields;
+    }
+);
+
+/** Decides what each row does to the catalogue, and writes nothing. */
+export function planImport(rows: ParsedRow[], known: Known, keepDuplicates: boolean): Step[] {
+  const points = new Map(known.points.map((point) => [point.id, point]));
+  const records = new Map(known.records.map((record) => [record.identity, record]));
+  const ownIdentities = new Set(known.points.map(({ id }) => ownIdentity(id)));
+  const newRows = rows.filter(({ identity }) => !records.has(identity));
+  const twins = pairTwins(newRows, keepDuplicates ? [] : fromOtherSources(rows, known));
+  const seen = new Map<string, ParsedRow>();
+
+  return rows.map((row): Step => {
+    const earlier = seen.get(row.identity);
+    if (earlier) return planRepeat(row, earlier);
+    seen.set(row.identity, row);
+
+    const record = records.get(row.identity);
+    if (record) return planReimport(row, record.fields, points.get(record.point_id ?? ""));
+    if (ownIdentities.has(row.identity)) return { row, outcome: "unchanged" };
+
+    const twin = twins.get(row);
+    if (!twin) return { row, outcome: "added" };
+    const meters = Math.round(metersBetween(row.point, twin));
+    return { row, outcome: "duplicate", why: `probably "${twin.name}", ${meters} m away` };
+  });
+}
+
+/** Removed points count too, so that another list does not bring one back. */
+function fromOtherSources(rows: ParsedRow[], { points, records }: Known): ImportedFields[] {
+  const inFile = new Set(rows.map(({ identity }) => identity));
+  const identities = new Map(records.map(({ point_id, identity }) => [point_id, identity]));
+  return [
+    ...points.filter(
+      ({ id, status }) =>
+        status === "approved" && !inFile.has(identities.get(id) ?? ownIdentity(id)),
+    ),
+    ...records
+      .filter(({ point_id, identity }) => !point_id && !inFile.has(identity))
+      .map(({ fields }) => fields),
+  ];
+}
+
+function planRepeat(row: ParsedRow, earlier: ParsedRow): Step {
+  return isEqual(row.point, earlier.point)
+    ? { row, outcome: "duplicate", why: `repeats ${earlier.at}` }
+    : {
+        row,
+        outcome: "invalid",
+        why: `has the source_id, or the name and position, of ${earlier.at}, with other details`,
+      };
+}
+
+function planReimport(row: ParsedRow, imported: ImportedFields, point: Point | undefined): Step {
+  const isAnotherPlace =
+    fold(row.point.name) !== fold(imported.name) &&
+    metersBetween(row.point, imported) > FARTHEST_TWIN_METERS;
+  if (isAnotherPlace && row.point.name !== point?.name) {
+    return {
+      row,
+      outcome: "invalid",
+      why: `its source_id belongs to "${imported.name}"; prefix this file's ids with --set "source_id=list-{source_id}"`,
+    };
+  }
+  if (!point) return { row, outcome: "removed" };
+
+  const { changes, keepsEdit } = mergeRow(row, imported, point);
+  const why = Object.keys(changes).join(", ");
+  if (why)
+    return { row, outcome: "updated", why, point, changes, fields: { ...imported, ...changes } };
+  return { row, outcome: keepsEdit ? "edited" : "unchanged" };
+}

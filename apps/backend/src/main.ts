@@ -1,0 +1,25 @@
+import { pino } from "pino";
+import { createApp } from "./app";
+import { connect } from "./database/connect";
+import { requireCurrentSchema } from "./database/migrate";
+import { loadAtlas } from "./geo/atlas";
+import { listen } from "./http/listen";
+import { onShutdown, runProgram } from "./program";
+import { readServerSettings } from "./settings";
+
+await runProgram(async () => {
+  const settings = readServerSettings(process.env);
+  const logger = pino({ level: settings.LOG_LEVEL });
+  const db = connect(settings.DATABASE_URL);
+  await requireCurrentSchema(db);
+
+  const atlas = await loadAtlas();
+  const server = await listen(createApp({ db, atlas, logger }), { port: settings.PORT });
+  logger.info({ port: server.port, map: atlas.level }, "listening");
+
+  onShutdown(async () => {
+    await server.close();
+    await db.destroy();
+    logger.info("stopped");
+  });
+});

@@ -1,0 +1,12 @@
+import { sql, type ColumnDefinitionBuilder as Column } from "kysely";
+
+export const required = (column: Column) => column.notNull();
+export const primaryKey = (column: Column) => column.primaryKey();
+export const randomId = (column: Column) => column.primaryKey().defaultTo(sql`gen_random_uuid()`);
+export const nowByDefault = (column: Column) => column.notNull().defaultTo(sql`now()`);
+
+export const byDefault = (value: number | boolean | string) => (column: Column) =>
+  column.notNull().defaultTo(value);
+
+export const oneOf = (name: string, values: string[]) => (column: Column) =>
+  column.notNull().check(sql`${sql.ref(name)} in (${sql.join(values.map((v) => sql.lit(v)))})`);

@@ -1,0 +1,24 @@
+import { z } from "zod";
+import { UsageError } from "./program";
+
+const adminSchema = z.object({
+  DATABASE_URL: z
+    .string("is not set. Give the database's address: postgres://user:password@host:5432/name")
+    .regex(/^postgres(ql)?:\/\//, "must start with postgres://"),
+});
+
+const serverSchema = adminSchema.extend({
+  PORT: z.coerce.number("must be a port number").int().min(0).max(65_535).default(3000),
+  LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
+});
+
+export const readAdminSettings = (env: NodeJS.ProcessEnv) => read(adminSchema, env);
+export const readServerSettings = (env: NodeJS.ProcessEnv) => read(serverSchema, env);
+
+function read<T>(schema: z.ZodType<T>, env: NodeJS.ProcessEnv): T {
+  const filledIn = Object.entries(env).filter(([, value]) => value !== "");
+  const result = schema.safeParse(Object.fromEntries(filledIn));
+  if (result.success) return result.data;
+  const lines = result.error.issues.map(({ path, message }) => `${path.join()} ${message}`);
+  throw new UsageError(lines.join("\n"));
+}
