@@ -1,0 +1,9 @@
+import "@expo/metro-runtime";
+import { registerRootComponent } from "expo";
+import Constants from "expo-constants";
+import { App, type Platform } from "./src";
+import { GoogleMap } from "./src/native/GoogleMap";
+
+const platform: Platform = { apiUrl: Constants.expoConfig?.extra?.apiUrl, MapView: GoogleMap };
+
+registerRootComponent(() => <App platform={platform} />);

@@ -1,0 +1,10 @@
+import { NotFoundCard } from "../components/RetryCard";
+import { Screen } from "../components/Screen";
+
+export default function NotFoundRoute() {
+  return (
+    <Screen title="Ondeixo">
+      <NotFoundCard />
+    </Screen>
+  );
+}

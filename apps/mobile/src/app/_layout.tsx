@@ -1,0 +1,20 @@
+import { Stack } from "expo-router";
+import { AppShell } from "../components/AppShell";
+import { useFortalezaSync } from "../hooks/use-catalogue";
+import { useLocation } from "../hooks/use-location";
+
+export default function RootLayout() {
+  return (
+    <AppShell>
+      <Stack screenOptions={{ headerShown: false }} />
+      <WarmUp />
+    </AppShell>
+  );
+}
+
+/** Has the points and, where already allowed, the position ready before the first tap. */
+function WarmUp() {
+  useFortalezaSync();
+  useLocation();
+  return null;
+}

@@ -1,0 +1,80 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import type { Finder } from "../../hooks/use-finder";
+import { useCategoryText } from "../../hooks/use-language";
+import { iconOf } from "../../lib/icons";
+import { goBack } from "../../lib/links";
+import type { FinderView } from "../../lib/preferences";
+import { IconButton } from "../Button";
+import { Card } from "../Card";
+import { Chip } from "../Chip";
+import { Icon, IconDisc } from "../Icon";
+import { layout } from "../layout";
+import { Segments } from "../Segments";
+import { Text } from "../Text";
+import { CategorySheet } from "./CategorySheet";
+
+type FinderControlsProps = {
+  finder: Finder;
+  view: FinderView;
+  onViewChange: (view: FinderView) => void;
+};
+
+const VIEWS = ["map", "list"] as const;
+
+export function FinderControls({ finder, view, onViewChange }: FinderControlsProps) {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  const { category, openOnly, setOpenOnly } = finder;
+  const { name } = useCategoryText()(category);
+  const [choosing, setChoosing] = useState(false);
+
+  return (
+    <View style={[styles.controls, layout.floating, { paddingTop: top + 8 }]}>
+      <View style={layout.row}>
+        <IconButton raised icon="arrow-left" label={t("common.back")} onPress={goBack} />
+        <Card
+          aria-label={t("finder.changeCategory", { name })}
+          onPress={() => setChoosing(true)}
+          style={styles.category}
+        >
+          <IconDisc name={iconOf(category)} tone={category.group} size={38} />
+          <Text variant="titleMedium" style={layout.fill}>
+            {name}
+          </Text>
+          <Icon name="chevron-down" />
+        </Card>
+      </View>
+      <View style={[layout.spread, layout.floating]}>
+        <Chip
+          icon="clock"
+          label={t("finder.openNow")}
+          checked={openOnly}
+          onPress={() => setOpenOnly(!openOnly)}
+        />
+        <Segments
+          label={t("finder.view")}
+          options={VIEWS.map((value) => ({ value, label: t(`finder.${value}`) }))}
+          value={view}
+          onChange={onViewChange}
+        />
+      </View>
+      {choosing && <CategorySheet chosenId={category.id} onClose={() => setChoosing(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { zIndex: 1, gap: 8, paddingHorizontal: 16, paddingBottom: 8 },
+  category: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    padding: 4,
+    paddingRight: 12,
+    borderRadius: 24,
+    borderWidth: 1,
+  },
+});

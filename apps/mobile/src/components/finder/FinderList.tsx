@@ -1,0 +1,57 @@
+import { useTranslation } from "react-i18next";
+import { FlatList, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import type { Finder } from "../../hooks/use-finder";
+import { usePullToRefresh } from "../../hooks/use-pull-to-refresh";
+import { dotted } from "../../lib/wording";
+import { layout } from "../layout";
+import { PointCard } from "../point/PointCard";
+import { Text } from "../Text";
+import { FinderNotices } from "./FinderNotices";
+import { GuidanceStrip } from "./GuidanceStrip";
+import { NoPoints } from "./NoPoints";
+
+const FIRST_SCREENFUL = 5;
+
+export function FinderList({ finder }: { finder: Finder }) {
+  const { bottom } = useSafeAreaInsets();
+  const { category, listings, query } = finder;
+  const refreshControl = usePullToRefresh(query.refetch);
+
+  return (
+    <FlatList
+      data={listings}
+      keyExtractor={({ point }) => point.id}
+      renderItem={({ item }) => <PointCard listing={item} group={category.group} />}
+      initialNumToRender={FIRST_SCREENFUL}
+      ListHeaderComponent={<ListHeader finder={finder} />}
+      ListEmptyComponent={<NoPoints finder={finder} />}
+      refreshControl={refreshControl}
+      contentContainerStyle={[styles.content, { paddingBottom: bottom + 24 }]}
+    />
+  );
+}
+
+function ListHeader({ finder }: { finder: Finder }) {
+  const { t } = useTranslation();
+  const count = finder.listings.length;
+  return (
+    <View style={layout.stack}>
+      <FinderNotices finder={finder} />
+      <GuidanceStrip category={finder.category} />
+      {count > 0 && (
+        <Text variant="labelMedium" tone="neutral" style={styles.count}>
+          {dotted(
+            t("finder.points", { count }),
+            t(finder.origin ? "finder.nearestFirst" : "finder.byName"),
+          )}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 8, paddingHorizontal: 16 },
+  count: { marginTop: 8 },
+});

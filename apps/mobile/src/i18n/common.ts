@@ -1,0 +1,43 @@
+export const pt = {
+  back: "Voltar",
+  close: "Fechar",
+  clear: "Limpar",
+  loading: "Carregando",
+  retry: "Tentar de novo",
+  offline: "Você está offline",
+  offlineHint: "Conecte-se à internet e tente de novo.",
+  savedData: "Offline – mostrando dados salvos",
+  loadFailed: "Não foi possível carregar",
+  loadFailedHint: "Confira sua conexão e tente de novo.",
+  cannotOpen: "Nenhum aplicativo deste aparelho abre isso.",
+  notFound: "Não encontramos esta página",
+  notFoundHint: "Ela pode ter sido removida.",
+  goHome: "Ir para o início",
+  tabs: {
+    find: "Buscar",
+    guide: "Guia",
+    more: "Mais",
+  },
+};
+
+export const en: typeof pt = {
+  back: "Back",
+  close: "Close",
+  clear: "Clear",
+  loading: "Loading",
+  retry: "Try again",
+  offline: "You're offline",
+  offlineHint: "Connect to the internet and try again.",
+  savedData: "Offline – showing saved data",
+  loadFailed: "This didn't load",
+  loadFailedHint: "Check your connection and try again.",
+  cannotOpen: "No app on this device can open that.",
+  notFound: "We couldn't find this page",
+  notFoundHint: "It may have been removed.",
+  goHome: "Go to Home",
+  tabs: {
+    find: "Find",
+    guide: "Guide",
+    more: "More",
+  },
+};

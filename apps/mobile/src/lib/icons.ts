@@ -1,0 +1,126 @@
+import ArrowLeft from "lucide-react-native/icons/arrow-left";
+import Ban from "lucide-react-native/icons/ban";
+import BatteryMedium from "lucide-react-native/icons/battery-medium";
+import Bike from "lucide-react-native/icons/bike";
+import BookOpen from "lucide-react-native/icons/book-open";
+import BookOpenText from "lucide-react-native/icons/book-open-text";
+import BottleWine from "lucide-react-native/icons/bottle-wine";
+import BrickWall from "lucide-react-native/icons/brick-wall";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import Can from "lucide-react-native/icons/can";
+import Carton from "lucide-react-native/icons/carton";
+import Check from "lucide-react-native/icons/check";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import Circle from "lucide-react-native/icons/circle";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import CircleDot from "lucide-react-native/icons/circle-dot";
+import Clock from "lucide-react-native/icons/clock";
+import CloudOff from "lucide-react-native/icons/cloud-off";
+import Disc3 from "lucide-react-native/icons/disc-3";
+import Dot from "lucide-react-native/icons/dot";
+import Droplet from "lucide-react-native/icons/droplet";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import ExternalLink from "lucide-react-native/icons/external-link";
+import Flag from "lucide-react-native/icons/flag";
+import Glasses from "lucide-react-native/icons/glasses";
+import Info from "lucide-react-native/icons/info";
+import Laptop from "lucide-react-native/icons/laptop";
+import Leaf from "lucide-react-native/icons/leaf";
+import Lightbulb from "lucide-react-native/icons/lightbulb";
+import LocateFixed from "lucide-react-native/icons/locate-fixed";
+import LocateOff from "lucide-react-native/icons/locate-off";
+import MapPin from "lucide-react-native/icons/map-pin";
+import MapPinOff from "lucide-react-native/icons/map-pin-off";
+import Milk from "lucide-react-native/icons/milk";
+import Navigation from "lucide-react-native/icons/navigation";
+import Newspaper from "lucide-react-native/icons/newspaper";
+import Package from "lucide-react-native/icons/package";
+import PaintBucket from "lucide-react-native/icons/paint-bucket";
+import Phone from "lucide-react-native/icons/phone";
+import Pill from "lucide-react-native/icons/pill";
+import Printer from "lucide-react-native/icons/printer";
+import Recycle from "lucide-react-native/icons/recycle";
+import RefreshCw from "lucide-react-native/icons/refresh-cw";
+import Refrigerator from "lucide-react-native/icons/refrigerator";
+import Search from "lucide-react-native/icons/search";
+import SearchX from "lucide-react-native/icons/search-x";
+import Shirt from "lucide-react-native/icons/shirt";
+import ShoppingBag from "lucide-react-native/icons/shopping-bag";
+import Smartphone from "lucide-react-native/icons/smartphone";
+import Sofa from "lucide-react-native/icons/sofa";
+import Syringe from "lucide-react-native/icons/syringe";
+import ToyBrick from "lucide-react-native/icons/toy-brick";
+import TreeDeciduous from "lucide-react-native/icons/tree-deciduous";
+import X from "lucide-react-native/icons/x";
+
+export const CATEGORY_ICONS = {
+  "battery-medium": BatteryMedium,
+  bike: Bike,
+  "book-open": BookOpen,
+  "bottle-wine": BottleWine,
+  "brick-wall": BrickWall,
+  can: Can,
+  carton: Carton,
+  "circle-dot": CircleDot,
+  "disc-3": Disc3,
+  droplet: Droplet,
+  flag: Flag,
+  glasses: Glasses,
+  laptop: Laptop,
+  leaf: Leaf,
+  lightbulb: Lightbulb,
+  milk: Milk,
+  newspaper: Newspaper,
+  package: Package,
+  "paint-bucket": PaintBucket,
+  pill: Pill,
+  printer: Printer,
+  recycle: Recycle,
+  refrigerator: Refrigerator,
+  shirt: Shirt,
+  "shopping-bag": ShoppingBag,
+  smartphone: Smartphone,
+  sofa: Sofa,
+  syringe: Syringe,
+  "toy-brick": ToyBrick,
+  "tree-deciduous": TreeDeciduous,
+};
+
+export const ICONS = {
+  ...CATEGORY_ICONS,
+  "arrow-left": ArrowLeft,
+  ban: Ban,
+  "book-open-text": BookOpenText,
+  "calendar-days": CalendarDays,
+  check: Check,
+  "chevron-down": ChevronDown,
+  "chevron-right": ChevronRight,
+  circle: Circle,
+  "circle-alert": CircleAlert,
+  "circle-check": CircleCheck,
+  clock: Clock,
+  "cloud-off": CloudOff,
+  dot: Dot,
+  ellipsis: Ellipsis,
+  "external-link": ExternalLink,
+  info: Info,
+  "locate-fixed": LocateFixed,
+  "locate-off": LocateOff,
+  "map-pin": MapPin,
+  "map-pin-off": MapPinOff,
+  navigation: Navigation,
+  phone: Phone,
+  "refresh-cw": RefreshCw,
+  search: Search,
+  "search-x": SearchX,
+  x: X,
+};
+
+export type IconName = keyof typeof ICONS;
+
+/** A category added after this release may name an icon that the app does not have. */
+export function iconOf({ icon }: { icon: string }): IconName {
+  return Object.hasOwn(ICONS, icon) ? (icon as IconName) : "recycle";
+}

@@ -1,0 +1,32 @@
+import type { Position } from "@ondeixo/rules";
+import type { ComponentType } from "react";
+
+/** The parts that an entry point hands to the app. */
+export type Platform = {
+  apiUrl: string;
+  MapView: ComponentType<MapViewProps>;
+};
+
+export type Bounds = { south: number; west: number; north: number; east: number };
+
+export type MapPin = Position & {
+  id: string;
+  label: string;
+  color: string;
+  faded?: boolean;
+  /** Set on a cluster, which is drawn as a numbered disc. */
+  count?: number;
+};
+
+export type MapViewProps = {
+  /** The map moves to show these bounds whenever it is given a new object. */
+  focus: Bounds;
+  /** How much of the map lies under floating controls. */
+  inset?: { top: number; bottom: number };
+  pins: MapPin[];
+  origin?: Position;
+  /** A picture of a map, which takes no gestures. */
+  still?: boolean;
+  onBoundsChange?: (bounds: Bounds) => void;
+  onPinPress?: (pin: MapPin) => void;
+};

@@ -1,0 +1,52 @@
+import type { Point } from "@ondeixo/contract";
+import { isFortaleza, type OpenState, type Turn } from "@ondeixo/rules";
+import type { TFunction } from "i18next";
+
+export function wordDistance(t: TFunction, meters: number): string {
+  const rounded = Math.max(10, Math.round(meters / 10) * 10);
+  if (rounded < 1000) return t("units.meters", { value: rounded });
+  const digits = meters < 9950 ? 1 : 0;
+  return t("units.kilometers", { value: Number((meters / 1000).toFixed(digits)) });
+}
+
+export const WEEK_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
+
+export function wordWeekday(
+  t: TFunction,
+  weekday: number,
+  length: "long" | "short" | "inSentence",
+): string {
+  return t(`hours.weekdays.${length}`, { returnObjects: true })[weekday] ?? "";
+}
+
+/** "closes 17:00", "opens tomorrow 08:00". */
+export function wordNextTurn(t: TFunction, state: OpenState): string | undefined {
+  if (state.status === "unknown") return undefined;
+  if (state.status === "closed") return t("hours.opens", { when: wordTurn(t, state.opens) });
+  if (!state.closes) return t("hours.allDay");
+  const withinADay = state.closes.minutesAhead < 24 * 60;
+  return t("hours.closes", { when: withinADay ? state.closes.time : wordTurn(t, state.closes) });
+}
+
+function wordTurn(t: TFunction, { daysAhead, weekday, time }: Turn): string {
+  if (daysAhead === 0) return time;
+  return `${daysAhead === 1 ? t("hours.tomorrow") : wordWeekday(t, weekday, "inSentence")} ${time}`;
+}
+
+/** Street and neighbourhood, and the city when it is not Fortaleza. */
+export function wordAddress(
+  point: Pick<Point, "address" | "neighbourhood" | "city" | "state">,
+): string {
+  const { address, neighbourhood, city, state } = point;
+  const bairro = address.endsWith(`, ${neighbourhood}`) ? null : neighbourhood;
+  return dotted(address, bairro, !isFortaleza(point) && `${city}, ${state}`);
+}
+
+export function dotted(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(" · ");
+}
+
+/** A source's "2024" or "2024-09-24". */
+export function wordSourceDate(t: TFunction, date: string): string {
+  return date.length === 4 ? date : t("units.calendarDate", { value: new Date(date) });
+}
