@@ -1,0 +1,64 @@
+import { importPoints } from "@ondeixo/backend/catalogue/import/import-points";
+import { formatReport } from "@ondeixo/backend/catalogue/import/report";
+import { loadAtlas } from "@ondeixo/backend/geo/atlas";
+import { listen } from "@ondeixo/backend/http/listen";
+import { onShutdown, runProgram } from "@ondeixo/backend/program";
+import { once } from "node:events";
+import { networkInterfaces } from "node:os";
+import { pino } from "pino";
+import { createDevApi } from "./api";
+import { openDevDatabase } from "./database";
+import { fromRoot, spawnExpo } from "./expo";
+import { freePort } from "./ports";
+
+await runProgram(async () => {
+  const forPhone = process.argv.includes("--phone");
+  const { BASEMAP_FILE, DEV_DATABASE, LOG_LEVEL } = process.env;
+  const ports = { api: await freePort("PORT", 3000), app: await freePort("APP_PORT", 8081) };
+  const apiUrl = `http://${forPhone ? addressOnNetwork() : "127.0.0.1"}:${ports.api}`;
+
+  const { db, printableUrl } = await openDevDatabase(DEV_DATABASE || "ondeixo_dev");
+  const services = { db, atlas: await loadAtlas(), logger: pino({ level: LOG_LEVEL || "warn" }) };
+  const catalogue = await importPoints(services, fromRoot("apps/backend/data/catalogue.csv"), {
+    skipInvalid: true,
+  });
+  const api = await listen(createDevApi(services, ports.app, BASEMAP_FILE), {
+    port: ports.api,
+    host: forPhone ? "0.0.0.0" : "127.0.0.1",
+  });
+
+  const start = ["start", "--port", String(ports.app)];
+  const env = {
+    API_URL: apiUrl,
+    EXPO_PUBLIC_API_URL: apiUrl,
+    EXPO_PUBLIC_BASEMAP_URL: BASEMAP_FILE && `${apiUrl}/basemap.pmtiles`,
+  };
+  const bundler = forPhone
+    ? spawnExpo("apps/mobile", [...start, "--dev-client"], { env, stdio: "inherit" })
+    : spawnExpo("dev", [...start, "--web", "--localhost"], {
+        env,
+        stdio: ["ignore", "inherit", "inherit"],
+      });
+
+  console.log(`
+Ondeixo is running. Ctrl-C stops it.
+
+  App        ${forPhone ? "open the development build on a phone on this network" : `http://localhost:${ports.app}`}
+  API        ${apiUrl}/docs
+  Database   ${printableUrl}
+  Catalogue  ${formatReport(catalogue).split("\n").at(-1)}
+`);
+
+  onShutdown(async () => void bundler.kill());
+  const [code] = await once(bundler, "exit");
+  await api.close();
+  await db.destroy();
+  process.exitCode = bundler.killed ? 0 : code;
+});
+
+function addressOnNetwork(): string {
+  const addresses = Object.values(networkInterfaces()).flat();
+  return (
+    addresses.find((each) => each?.family === "IPv4" && !each.internal)?.address ?? "127.0.0.1"
+  );
+}
