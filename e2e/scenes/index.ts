@@ -1,0 +1,3 @@
+import { finderScenes } from "./finder";
+
+export const SCENES = [...finderScenes];
