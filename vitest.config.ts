@@ -1,3 +1,4 @@
+import "./load-env.js";
 import { defineConfig } from "vitest/config";
 
 export default defineConfig({

@@ -34,10 +34,10 @@ export function fieldProblems(error: z.ZodError): Record<string, FieldProblem> {
   return problems;
 }
 
-// PostgreSQL refuses NUL in text, and half of a surrogate pair in JSON.
-const UNSTORABLE = /[\0\ud800-\udfff]/u;
+// Control characters, and half of a surrogate pair. PostgreSQL refuses some, and a screen shows none.
+const UNSTORABLE = /(?![\t\n\r])[\p{Cc}\p{Cs}]/u;
 
-export function text(max: number, tooLong: FieldProblem = "too_long") {
+export function paragraphs(max: number, tooLong: FieldProblem = "too_long") {
   return z
     .string(problem("required"))
     .trim()
@@ -45,10 +45,14 @@ export function text(max: number, tooLong: FieldProblem = "too_long") {
     .refine((value) => !UNSTORABLE.test(value), problem("bad_characters"));
 }
 
+/** One line of text. */
+export const text = (max: number, tooLong?: FieldProblem) =>
+  paragraphs(max, tooLong).overwrite((value) => value.replace(/\s+/g, " "));
+
 export const requiredText = (max: number) => text(max).min(1, problem("required"));
 
 export const optionalText = (max: number) =>
-  text(max)
+  paragraphs(max)
     .nullish()
     .transform((value) => value || null);
 

@@ -1,4 +1,4 @@
-import { sortHours, toClock, toMinutes, type HoursEntry } from "./hours";
+import { toClock, toMinutes, type HoursEntry } from "./hours";
 import { localTime } from "./local-time";
 
 const DAY = 24 * 60;
@@ -34,16 +34,19 @@ export function openState(
 
 /** Two weeks, so that Saturday can see Monday. Entries that touch are joined. */
 function fortnightOfSpans(hours: readonly HoursEntry[]): Span[] {
-  const sorted = sortHours(hours);
+  const week = hours
+    .map(({ weekday, opens, closes }) => ({
+      start: weekday * DAY + toMinutes(opens),
+      end: weekday * DAY + toMinutes(closes),
+    }))
+    .sort((a, b) => a.start - b.start);
+  const nextWeek = week.map(({ start, end }) => ({ start: start + WEEK, end: end + WEEK }));
+
   const spans: Span[] = [];
-  for (const weekStart of [0, WEEK]) {
-    for (const { weekday, opens, closes } of sorted) {
-      const start = weekStart + weekday * DAY + toMinutes(opens);
-      const end = weekStart + weekday * DAY + toMinutes(closes);
-      const previous = spans.at(-1);
-      if (previous?.end === start) previous.end = end;
-      else spans.push({ start, end });
-    }
+  for (const span of week.concat(nextWeek)) {
+    const previous = spans.at(-1);
+    if (previous?.end === span.start) previous.end = span.end;
+    else spans.push(span);
   }
   return spans;
 }

@@ -8,6 +8,7 @@ import {
   type Position,
 } from "@ondeixo/rules";
 import { queryOptions, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
 import { useCallback, useEffect, useRef } from "react";
 import { useServices } from "../contexts/services-context";
 import type { Api } from "../lib/api/client";
@@ -58,6 +59,8 @@ export function usePoints(
   });
   const query = useQuery({
     ...(nationwide ? nationwideQuery : fortalezaQuery(api)),
+    // Refreshes each time that the screen comes into view.
+    enabled: useIsFocused(),
     select: useCallback(
       (points: Point[]) => points.filter((p) => p.category_ids.includes(id)),
       [id],

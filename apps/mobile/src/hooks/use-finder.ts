@@ -1,5 +1,6 @@
 import type { CategoryContent, Point } from "@ondeixo/contract";
 import { isInsideCityOutline } from "@ondeixo/rules";
+import { useIsFocused } from "expo-router";
 import { useEffect, useMemo, useState } from "react";
 import { listPoints } from "../lib/listings";
 import { usePoints } from "./use-catalogue";
@@ -16,11 +17,12 @@ export function useFinder(category: CategoryContent) {
   const query = usePoints(category, origin);
   const points = query.data ?? NO_POINTS;
   const now = useNow();
+  const focused = useIsFocused();
   const [openOnly, setOpenOnly] = useState(false);
 
   useEffect(() => {
-    if (neverAsked) void locate();
-  }, [neverAsked, locate]);
+    if (neverAsked && focused) void locate();
+  }, [neverAsked, focused, locate]);
 
   const all = useMemo(() => listPoints(points, origin, now), [points, origin, now]);
   const listings = useMemo(
@@ -30,6 +32,7 @@ export function useFinder(category: CategoryContent) {
 
   return {
     category,
+    focused,
     query,
     points,
     listings,

@@ -13,8 +13,7 @@ export const TOUCH_TARGET = 48;
 const type = (fontFamily: string, fontSize: number, lineHeight: number, letterSpacing = 0) =>
   ({ fontFamily, fontSize, lineHeight, letterSpacing, fontWeight: "400" }) as const;
 
-const fonts = {
-  ...configureFonts({ config: { fontFamily: FONTS.regular, fontWeight: "400", letterSpacing: 0 } }),
+export const TYPE_SCALE = {
   headlineMedium: type(FONTS.bold, 28, 34, -0.5),
   headlineSmall: type(FONTS.bold, 24, 30, -0.3),
   titleLarge: type(FONTS.bold, 20, 26, -0.2),
@@ -24,6 +23,11 @@ const fonts = {
   bodyLarge: type(FONTS.regular, 16, 24),
   bodyMedium: type(FONTS.regular, 14, 20),
   bodySmall: type(FONTS.regular, 13, 18),
+};
+
+const fonts = {
+  ...configureFonts({ config: { fontFamily: FONTS.regular, fontWeight: "400", letterSpacing: 0 } }),
+  ...TYPE_SCALE,
 };
 
 /** `ink` reads on `soft` and on any surface, and `onPrimary` reads on `ink`. */

@@ -41,6 +41,8 @@ export function createDateReader(texts: string[]): DateReader {
 }
 
 function toIsoDate(text: string, formats: string[]): string | undefined {
+  // A spreadsheet that loses a cell's format shows its count of days.
+  if (/^[3-5]\d{4}$/.test(text)) return format(new Date(1899, 11, 30 + Number(text)), "yyyy-MM-dd");
   const words = text
     .replace(TIME_OF_DAY, "")
     .replace(/(\bde\b|[\s/.,-])+/g, " ")

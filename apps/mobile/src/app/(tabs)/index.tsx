@@ -8,6 +8,7 @@ import { SearchResults } from "../../components/home/SearchResults";
 import { layout } from "../../components/layout";
 import { SearchBox } from "../../components/SearchBox";
 import { useCategoriesQuery } from "../../hooks/use-catalogue";
+import { useFinderPreload } from "../../hooks/use-finder-preload";
 import { usePullToRefresh } from "../../hooks/use-pull-to-refresh";
 import { useAppTheme } from "../../lib/theme";
 
@@ -16,6 +17,7 @@ export default function HomeRoute() {
   const { colors } = useAppTheme();
   const [query, setQuery] = useState("");
   const refreshControl = usePullToRefresh(useCategoriesQuery().refetch);
+  useFinderPreload();
 
   return (
     <View style={[layout.fill, { backgroundColor: colors.background }]}>

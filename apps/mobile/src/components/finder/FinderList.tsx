@@ -1,3 +1,4 @@
+import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -11,19 +12,25 @@ import { FinderNotices } from "./FinderNotices";
 import { GuidanceStrip } from "./GuidanceStrip";
 import { NoPoints } from "./NoPoints";
 
-const FIRST_SCREENFUL = 5;
+const SCREENFUL = 4;
 
 export function FinderList({ finder }: { finder: Finder }) {
   const { bottom } = useSafeAreaInsets();
-  const { category, listings, query } = finder;
+  const { category, listings, query, focused } = finder;
   const refreshControl = usePullToRefresh(query.refetch);
+  const list = useRef<FlatList>(null);
+
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [category.id]);
 
   return (
     <FlatList
+      ref={list}
       data={listings}
       keyExtractor={({ point }) => point.id}
       renderItem={({ item }) => <PointCard listing={item} group={category.group} />}
-      initialNumToRender={FIRST_SCREENFUL}
+      initialNumToRender={SCREENFUL}
+      maxToRenderPerBatch={SCREENFUL}
+      windowSize={focused ? 7 : 1}
       ListHeaderComponent={<ListHeader finder={finder} />}
       ListEmptyComponent={<NoPoints finder={finder} />}
       refreshControl={refreshControl}

@@ -27,7 +27,7 @@ export function FinderScreen({ category }: { category: CategoryContent }) {
       {view === "map" ? (
         <FinderMap key={category.id} finder={finder} />
       ) : (
-        <FinderList key={category.id} finder={finder} />
+        <FinderList finder={finder} />
       )}
     </View>
   );
