@@ -37,8 +37,13 @@ await runProgram(async () => {
     ? spawnExpo("apps/mobile", [...start, "--dev-client"], { env, stdio: "inherit" })
     : spawnExpo("dev", [...start, "--web", "--localhost"], {
         env,
-        stdio: ["ignore", "inherit", "inherit"],
+        stdio: ["ignore", "ignore", "pipe"],
       });
+  // Metro warns at length about three images in Leaflet's style sheet that the map does not use.
+  bundler.stderr?.on(
+    "data",
+    (text: Buffer) => text.includes("leaflet.css") || process.stderr.write(text),
+  );
 
   console.log(`
 Ondeixo is running. Ctrl-C stops it.
