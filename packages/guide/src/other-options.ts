@@ -20,7 +20,7 @@ export const OTHER_OPTIONS: Partial<Record<string, Bilingual>> = {
   },
   furniture: {
     pt: "Ecoponto é descarte, não doação: se o móvel ainda serve, ofereça a uma instituição, como o Emaús, e ligue antes. Se não serve, agende a coleta grátis da Prefeitura de Fortaleza pelo [156](tel:156).",
-    en: "An Ecoponto is disposal, not donation: offer usable furniture to a charity such as Emaús, and phone first. If it is past using, book Fortaleza's free pickup on [156](tel:156).",
+    en: "An Ecoponto is disposal, not donation: offer usable furniture to a charity such as Emaús, and phone first. If it is worn out, book Fortaleza's free pickup on [156](tel:156).",
   },
   appliances: {
     pt: "Ecoponto é descarte, não doação: se o aparelho funciona com segurança, ofereça a uma instituição, como o Emaús, e ligue antes. Se não funciona, agende a coleta grátis da Prefeitura de Fortaleza pelo [156](tel:156).",

@@ -22,7 +22,7 @@ O mapa mostra os dois tipos de lugar: leia a observação do ponto. Aparelho que
 
 ## Não vai aqui
 
-- **Botijão de gás:** devolva a um revendedor.
+- **[Botijão de gás](/advice/gas-cylinder):** devolva a um revendedor.
 - **TV, computador e aparelho com bateria de lítio:** veja [Eletrônicos](/guide/electronics).
 - **Pilhas soltas:** veja [Pilhas e baterias](/guide/batteries).
 
@@ -64,7 +64,7 @@ The map shows both kinds of place, so read the point's note. A broken appliance 
 
 ## Does not go here
 
-- **Gas cylinders:** return them to a dealer.
+- **[Gas cylinders](/advice/gas-cylinder):** return them to a dealer.
 - **TVs, computers and anything with a lithium battery:** see [Electronics](/guide/electronics).
 - **Loose batteries:** see [Batteries](/guide/batteries).
 

@@ -21,9 +21,10 @@ export const batteries: Article = {
 
 ## Não vai aqui
 
-- **Bateria de lítio estufada, furada ou vazando:** nem no coletor, nem no lixo. Ligue antes para a assistência técnica do fabricante.
-- **Bateria de carro ou moto:** tem chumbo e ácido sulfúrico. Leve em pé, usando luvas, a uma loja que venda essas baterias.
-- **Bateria de nobreak ou de bicicleta elétrica:** procure o revendedor.
+- **[Bateria de lítio estufada, furada ou vazando](/advice/swollen-battery):** nem no coletor, nem no lixo. Ligue antes para a assistência técnica do fabricante.
+- **[Bateria de carro ou moto](/advice/car-battery):** tem chumbo e ácido sulfúrico. Leve em pé, usando luvas, a uma loja que venda essas baterias.
+- **[Bateria de nobreak ou de bicicleta elétrica](/advice/large-battery):** procure o revendedor.
+- **[Pilha comum ou alcalina vazando](/advice/leaking-battery):** use luvas, ensaque a pilha sozinha e pergunte ao ponto antes de levar.
 - **Carregador portátil (power bank):** veja [Eletrônicos](/guide/electronics).
 - **Bateria presa no celular:** deixe no aparelho e veja [Celulares](/guide/phones).
 
@@ -100,9 +101,10 @@ Não está confirmado que a loja tenha de aceitar marcas que não vende, e nem t
 
 ## Does not go here
 
-- **Swollen, pierced or leaking lithium batteries:** not in a collection bin, and not in the rubbish. Phone the maker's service centre first.
-- **Car and motorcycle batteries:** they hold lead and sulphuric acid. Wear gloves and carry them upright to a shop that sells them.
-- **UPS and e-bike batteries:** ask the dealer.
+- **[Swollen, pierced or leaking lithium batteries](/advice/swollen-battery):** not in a collection bin, and not in the rubbish. Phone the maker's service centre first.
+- **[Car and motorcycle batteries](/advice/car-battery):** they hold lead and sulphuric acid. Wear gloves and carry them upright to a shop that sells them.
+- **[UPS and e-bike batteries](/advice/large-battery):** ask the dealer.
+- **[Leaking zinc or alkaline batteries](/advice/leaking-battery):** wear gloves, bag each on its own and ask the point before you go.
 - **Power banks:** see [Electronics](/guide/electronics).
 - **A battery built into a phone:** leave it inside and see [Phones](/guide/phones).
 

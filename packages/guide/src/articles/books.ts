@@ -21,7 +21,7 @@ export const books: Article = {
 
 - **Livros rasgados ou incompletos:** se estiverem limpos e secos, mande para a reciclagem. Veja [Papel](/guide/paper).
 - **Jornais, revistas velhas e folhas soltas:** veja [Papel](/guide/paper).
-- **Livros mofados ou sujos:** vão no lixo comum.
+- **Livros mofados ou sujos:** vão no [lixo comum](/advice/rubbish).
 
 > **Nunca**
 >
@@ -41,7 +41,7 @@ O Re-ciclo busca livros em alguns bairros, com agendamento, mas para reciclar, n
     en: `## Prepare and carry it
 
 1. **Leaf through each book.** It should be complete, dry and free of mould.
-2. **Ask the library first,** above all about old textbooks.
+2. **Ask the library first,** especially about old textbooks.
 3. **Carry them in a box or bag,** out of the rain.
 
 ## Goes here
@@ -53,7 +53,7 @@ O Re-ciclo busca livros em alguns bairros, com agendamento, mas para reciclar, n
 
 - **Torn or incomplete books:** if clean and dry, recycle them. See [Paper](/guide/paper).
 - **Newspapers, old magazines and loose sheets:** see [Paper](/guide/paper).
-- **Mouldy or soiled books:** these go in the ordinary rubbish.
+- **Mouldy or soiled books:** these go in the [ordinary rubbish](/advice/rubbish).
 
 > **Never**
 >

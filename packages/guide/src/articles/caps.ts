@@ -8,7 +8,7 @@ export const caps: Article = {
   body: {
     pt: `## Como preparar e levar
 
-1. **Junte longe de crianças pequenas,** em um pote fechado.
+1. **Guarde longe de crianças pequenas,** em um pote fechado.
 2. **Lave e deixe secar.**
 3. **Separe por cor,** se puder. Assim elas valem mais.
 
@@ -41,7 +41,7 @@ Se não encontrar uma campanha por perto, leve as tampinhas com os [Plásticos](
 - [Prefeitura de Fortaleza: coleta seletiva](https://fortaleza.ce.gov.br/noticias/tag/Coleta%20Seletiva)`,
     en: `## Prepare and carry it
 
-1. **Collect them away from small children,** in a closed container.
+1. **Keep them away from small children,** in a closed container.
 2. **Wash them and let them dry.**
 3. **Sort them by colour** if you can. They fetch more that way.
 

@@ -19,7 +19,7 @@ export const cardboard: Article = {
 
 ## Não vai aqui
 
-- **Papelão engordurado ou sujo de comida:** vai no lixo comum.
+- **Papelão engordurado ou sujo de comida:** vai no [lixo comum](/advice/rubbish).
 - **Isopor e plástico da embalagem:** veja [Plásticos](/guide/plastics).
 - **Caixinhas de leite e de suco:** veja [Longa vida](/guide/carton).
 
@@ -49,7 +49,7 @@ Os Ecopontos recebem papelão de graça. Os recicláveis entregues lá dão desc
 
 ## Does not go here
 
-- **Greasy or food-soiled cardboard:** this goes in the ordinary rubbish.
+- **Greasy or food-soiled cardboard:** this goes in the [ordinary rubbish](/advice/rubbish).
 - **Polystyrene and plastic packing:** see [Plastics](/guide/plastics).
 - **Milk and juice cartons:** see [Cartons](/guide/carton).
 

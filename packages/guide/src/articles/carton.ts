@@ -24,7 +24,7 @@ A embalagem longa vida tem camadas de papel, plástico e alumínio. Onde a colet
 
 - **Caixas só de papelão:** veja [Papelão](/guide/cardboard).
 - **Garrafas e potes de plástico:** veja [Garrafas PET](/guide/pet) e [Plásticos](/guide/plastics).
-- **Restos de comida:** vão no lixo comum.
+- **[Restos de comida](/advice/food-scraps):** vão no lixo comum.
 
 > **Nunca**
 >
@@ -58,7 +58,7 @@ A long-life carton has layers of paper, plastic and aluminium. Where materials a
 
 - **Plain cardboard boxes:** see [Cardboard](/guide/cardboard).
 - **Plastic bottles and tubs:** see [PET bottles](/guide/pet) and [Plastics](/guide/plastics).
-- **Food scraps:** these go in the ordinary rubbish.
+- **[Food scraps](/advice/food-scraps):** these go in the ordinary rubbish.
 
 > **Never**
 >

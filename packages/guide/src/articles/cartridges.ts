@@ -24,7 +24,7 @@ Se for cilindro ou garrafinha de tinta, pergunte antes no ponto.
 
 - **Impressora e cabos:** tire os cartuchos e veja [Eletrônicos](/guide/electronics).
 - **Folhas impressas:** veja [Papel](/guide/paper).
-- **Tinta de parede:** use até o fim, doe ou mantenha na lata fechada e pergunte à Prefeitura, no [156](tel:156).
+- **[Tinta de parede](/advice/paint):** use até o fim, doe ou mantenha na lata fechada e pergunte à Prefeitura, no [156](tel:156).
 
 > **Nunca**
 >
@@ -80,7 +80,7 @@ For drums and ink bottles, ask the point first.
 
 - **Printers and cables:** take the cartridges out and see [Electronics](/guide/electronics).
 - **Printed sheets:** see [Paper](/guide/paper).
-- **House paint:** use it up, give it away, or keep the tin closed and ask the city council on [156](tel:156).
+- **[House paint](/advice/paint):** use it up, give it away, or keep the tin closed and ask the city council on [156](tel:156).
 
 > **Never**
 >

@@ -22,8 +22,8 @@ Redes e roupa de cama também servem para doar. Pergunte antes no ponto.
 
 ## Não vai aqui
 
-- **Peças mofadas ou contaminadas:** vão no lixo comum.
-- **Pano sujo de óleo de motor:** pergunte em um posto ou na troca de óleo. Veja [Óleo e gordura](/guide/oil).
+- **Peças mofadas ou contaminadas:** vão no [lixo comum](/advice/rubbish).
+- **[Pano sujo de óleo de motor](/advice/engine-oil):** pergunte em um posto ou na troca de óleo.
 
 > **Nunca**
 >
@@ -53,8 +53,8 @@ Hammocks and bed linen are worth giving too. Ask the point first.
 
 ## Does not go here
 
-- **Mouldy or contaminated clothes:** these go in the ordinary rubbish.
-- **Rags soiled with engine oil:** ask at a petrol station or oil-change shop. See [Oil and grease](/guide/oil).
+- **Mouldy or contaminated clothes:** these go in the [ordinary rubbish](/advice/rubbish).
+- **[Rags soiled with engine oil](/advice/engine-oil):** ask at a petrol station or oil-change shop.
 
 > **Never**
 >

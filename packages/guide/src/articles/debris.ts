@@ -20,11 +20,11 @@ export const debris: Article = {
 
 ## Não vai aqui
 
-- **Telha ou caixa-d’água de amianto:** só com empresa licenciada.
-- **Tinta, solvente e outros produtos químicos:** o Ecoponto não recebe. Mantenha fechados e pergunte à Prefeitura, no [156](tel:156).
+- **[Telha ou caixa-d’água de amianto](/advice/asbestos):** só com empresa licenciada.
+- **[Tinta](/advice/paint), [solvente e outros produtos químicos](/advice/chemicals):** o Ecoponto não recebe. Mantenha fechados e pergunte à Prefeitura, no [156](tel:156).
 - **Lâmpadas:** veja [Lâmpadas](/guide/lamps).
 - **Galhos e folhas:** veja [Restos de poda](/guide/pruning).
-- **Vidro grande de janela:** pergunte antes no Ecoponto.
+- **[Vidro grande de janela](/advice/flat-glass):** pergunte antes no Ecoponto.
 
 > **Nunca**
 >
@@ -60,11 +60,11 @@ O mesmo número recebe denúncias de descarte irregular.
 
 ## Does not go here
 
-- **Asbestos roof sheets and water tanks:** these need a licensed firm.
-- **Paint, solvent and other chemicals:** Ecopontos refuse them. Keep them closed and ask the city council on [156](tel:156).
+- **[Asbestos roof sheets and water tanks](/advice/asbestos):** these need a licensed firm.
+- **[Paint](/advice/paint), [solvent and other chemicals](/advice/chemicals):** Ecopontos refuse them. Keep them closed and ask the city council on [156](tel:156).
 - **Light bulbs and tubes:** see [Lamps](/guide/lamps).
 - **Branches and leaves:** see [Pruning waste](/guide/pruning).
-- **Large window panes:** ask at the Ecoponto first.
+- **[Large window panes](/advice/flat-glass):** ask at the Ecoponto first.
 
 > **Never**
 >

@@ -8,7 +8,7 @@ export const electronics: Article = {
   body: {
     pt: `## Como preparar e levar
 
-1. **Confira a bateria primeiro.** Estufou, vazou ou esquenta demais? Não ligue, não carregue nem leve ao coletor: veja “Em caso de acidente”.
+1. **Confira a bateria primeiro.** Estufou, vazou ou esquenta demais? Não ligue o aparelho, não recarregue nem leve ao coletor: veja “Em caso de acidente”.
 2. **Apague seus dados.** Faça backup, saia das contas e restaure o padrão de fábrica.
 3. **Tire pilhas e cartuchos.** A bateria de lítio fica dentro do aparelho.
 4. **Leve inteiro e desligado,** separado de outros resíduos. Se for grande, ligue antes para o ponto.
@@ -24,19 +24,19 @@ Nem todo ponto recebe tudo, e alguns coletores de balcão são só para pilhas. 
 
 ## Não vai aqui
 
-- **Aparelho com bateria estufada, furada ou vazando:** nem no coletor, nem no lixo. Ligue antes para a assistência técnica do fabricante.
+- **[Aparelho com bateria estufada, furada ou vazando](/advice/swollen-battery):** nem no coletor, nem no lixo. Ligue antes para a assistência técnica do fabricante.
 - **Lâmpadas:** nunca no coletor de eletrônicos. Veja [Lâmpadas](/guide/lamps).
 - **Pilhas soltas:** veja [Pilhas e baterias](/guide/batteries). A exceção são os coletores da Green Eletron, que também recebem pilhas.
 - **Cartucho e toner:** veja [Cartuchos](/guide/cartridges).
 - **Geladeira e fogão:** veja [Eletrodomésticos](/guide/appliances).
-- **Cigarro eletrônico:** tem lítio e nicotina, que pode matar uma criança. Não jogue no lixo nem no ralo. Ensaque inteiro e pergunte ao ponto antes de levar.
-- **Termômetro de mercúrio:** guarde em estojo rígido e pergunte à Prefeitura, no [156](tel:156).
+- **[Cigarro eletrônico](/advice/vape):** tem lítio e nicotina, que pode matar uma criança. Não jogue no lixo nem no ralo. Ensaque inteiro e pergunte ao ponto antes de levar.
+- **[Termômetro de mercúrio](/advice/mercury-thermometer):** guarde em estojo rígido e pergunte à Prefeitura, no [156](tel:156).
 
 > **Nunca**
 >
 > - Não desmonte TV de tubo nem micro-ondas: eles guardam carga elétrica.
 > - Não queime fios nem cabos.
-> - Não carregue nem fure uma bateria estufada.
+> - Não recarregue nem fure uma bateria estufada.
 > - Não pegue em bateria estufada ou rompida sem proteger as mãos.
 > - Não misture eletrônicos com o lixo comum.
 
@@ -50,9 +50,9 @@ Nem todo ponto recebe tudo, e alguns coletores de balcão são só para pilhas. 
 
 **Bateria grande esquentando, como a de bicicleta elétrica:** não mexa nela. Saia e ligue [193](tel:193).
 
-**Bateria estufada, mas fria:** pare de usar e não carregue. Com as mãos protegidas, ponha o aparelho inteiro em uma lata com areia seca, sem vedar. Deixe à sombra, fora dos cômodos da casa, e ligue para a assistência técnica do fabricante antes de levar.
+**Bateria estufada, mas fria:** pare de usar e não recarregue. Com as mãos protegidas, ponha o aparelho inteiro em uma lata com areia seca, sem vedar. Deixe à sombra, fora dos cômodos da casa, e ligue para a assistência técnica do fabricante antes de levar.
 
-**Pilha botão engolida, no nariz ou no ouvido:** mesmo que seja só suspeita, vá à emergência agora e ligue [192](tel:192). Não provoque vômito. Não dê nada pela boca, a não ser que o 192 mande. Há mais orientações em [Pilhas e baterias](/guide/batteries).
+**Pilha botão engolida, no nariz ou no ouvido:** mesmo que seja só suspeita, vá à emergência agora e ligue [192](tel:192). Não provoque vômito. Não dê nada pela boca, a não ser que o 192 ou o centro de intoxicações (CIATox) mande. Há mais orientações em [Pilhas e baterias](/guide/batteries).
 
 ## Por que importa
 
@@ -95,13 +95,13 @@ Not every point takes everything, and some countertop bins are for batteries onl
 
 ## Does not go here
 
-- **A device with a swollen, pierced or leaking battery:** not in a collection bin, and not in the rubbish. Phone the maker's service centre first.
+- **[A device with a swollen, pierced or leaking battery](/advice/swollen-battery):** not in a collection bin, and not in the rubbish. Phone the maker's service centre first.
 - **Light bulbs and tubes:** never in an electronics bin. See [Lamps](/guide/lamps).
 - **Loose batteries:** see [Batteries](/guide/batteries). The exception is Green Eletron's bins, which take portable batteries too.
 - **Ink and toner:** see [Cartridges](/guide/cartridges).
 - **Fridges and cookers:** see [Appliances](/guide/appliances).
-- **Vapes:** they hold lithium and nicotine, which can kill a child. Keep them out of the rubbish and drains. Bag them whole and ask the point before you go.
-- **Mercury thermometers:** keep them in a rigid case and ask the city council on [156](tel:156).
+- **[Vapes](/advice/vape):** they hold lithium and nicotine, which can kill a child. Keep them out of the rubbish and drains. Bag them whole and ask the point before you go.
+- **[Mercury thermometers](/advice/mercury-thermometer):** keep them in a rigid case and ask the city council on [156](tel:156).
 
 > **Never**
 >
@@ -123,7 +123,7 @@ Not every point takes everything, and some countertop bins are for batteries onl
 
 **A battery that is swollen but cool:** stop using it and do not charge it. With your hands protected, pack the whole device in dry sand in an unsealed tin. Keep it in the shade, outside your living space, and phone the maker's service centre before taking it in.
 
-**A button cell swallowed, or in a nose or ear:** even if you only suspect it, go to an emergency department now and call [192](tel:192). Do not make the person vomit. Give nothing by mouth unless 192 tells you to. There is more under [Batteries](/guide/batteries).
+**A button cell swallowed, or in a nose or ear:** even if you only suspect it, go to an emergency department now and call [192](tel:192). Do not make the person vomit. Give nothing by mouth unless 192 or the poison centre (CIATox) tells you to. There is more under [Batteries](/guide/batteries).
 
 ## Why it matters
 

@@ -25,7 +25,7 @@ O mapa mostra os dois tipos de lugar. Leia a observação do ponto antes de sair
 - **Geladeira e fogão:** veja [Eletrodomésticos](/guide/appliances).
 - **TV e computador:** veja [Eletrônicos](/guide/electronics).
 - **Restos de obra:** veja [Entulho](/guide/debris).
-- **Espelho ou vidro solto:** embrulhe, identifique e ponha no lixo comum. Se for grande, pergunte em um Ecoponto.
+- **[Espelho ou vidro solto](/advice/flat-glass):** embrulhe, identifique e ponha no lixo comum. Se for grande, pergunte em um Ecoponto.
 
 > **Nunca**
 >
@@ -47,7 +47,7 @@ O mapa mostra os dois tipos de lugar. Leia a observação do ponto antes de sair
     en: `## Prepare and carry it
 
 1. **Still usable? Donate it.** If it is sound and free of termites and other pests, arrange it with a charity.
-2. **Past using? Dispose of it.** Take it to an Ecoponto or book the Limpezinha lorry. Both are disposal, not donation.
+2. **No longer usable? Dispose of it.** Take it to an Ecoponto or book the Limpezinha lorry. Both are disposal, not donation.
 3. **Put the screws** in a small bag.
 4. **Cover glass and nails** before you carry it.
 
@@ -63,7 +63,7 @@ The map shows both kinds of place. Read the point's note before you set off.
 - **Fridges and cookers:** see [Appliances](/guide/appliances).
 - **TVs and computers:** see [Electronics](/guide/electronics).
 - **Building waste:** see [Construction debris](/guide/debris).
-- **Loose mirrors and panes:** wrap, label and put in the ordinary rubbish. For a large one, ask at an Ecoponto.
+- **[Loose mirrors and panes](/advice/flat-glass):** wrap, label and put in the ordinary rubbish. For a large one, ask at an Ecoponto.
 
 > **Never**
 >

@@ -21,10 +21,10 @@ export const glass: Article = {
 ## Não vai aqui
 
 - **Lâmpadas, de qualquer tipo:** veja [Lâmpadas](/guide/lamps).
-- **Espelho, vidro de janela e louça:** embrulhe, identifique e ponha no lixo comum. Se a peça for grande, pergunte em um Ecoponto.
+- **[Espelho, vidro de janela e louça](/advice/flat-glass):** embrulhe, identifique e ponha no lixo comum. Se a peça for grande, pergunte em um Ecoponto.
 - **Refratário, cristal e vidro de carro:** não são vidro de embalagem. Pergunte à Prefeitura, no [156](tel:156).
 - **Ampolas e frascos de remédio:** pergunte na farmácia e veja [Remédios](/guide/medicines).
-- **Termômetro de mercúrio:** guarde em estojo rígido e pergunte no [156](tel:156).
+- **[Termômetro de mercúrio](/advice/mercury-thermometer):** guarde em estojo rígido e pergunte no [156](tel:156).
 - **Garrafa retornável:** devolva a quem vendeu.
 
 > **Nunca**
@@ -59,10 +59,10 @@ Os Ecopontos recebem vidro de graça. Os recicláveis entregues lá dão descont
 ## Does not go here
 
 - **Light bulbs and tubes of any kind:** see [Lamps](/guide/lamps).
-- **Mirrors, window glass and crockery:** wrap, label and put in the ordinary rubbish. For a large pane, ask at an Ecoponto.
+- **[Mirrors, window glass and crockery](/advice/flat-glass):** wrap, label and put in the ordinary rubbish. For a large pane, ask at an Ecoponto.
 - **Ovenware, crystal and car glass:** these are not packaging glass. Ask the city council on [156](tel:156).
 - **Ampoules and medicine bottles:** ask at the pharmacy, and see [Medicines](/guide/medicines).
-- **Mercury thermometers:** keep them in a rigid case and ask on [156](tel:156).
+- **[Mercury thermometers](/advice/mercury-thermometer):** keep them in a rigid case and ask on [156](tel:156).
 - **Returnable bottles:** take them back to the seller.
 
 > **Never**

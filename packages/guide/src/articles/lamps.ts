@@ -21,13 +21,13 @@ export const lamps: Article = {
 
 Os pontos são para lâmpadas de uso doméstico. Se não souber o tipo, trate como fluorescente.
 
-**LED: pergunte no ponto.** Ela não tem mercúrio nem está na lista da Reciclus, o programa nacional de coleta. Mas o programa diz dar o mesmo tratamento a outros tipos deixados nos coletores.
+**[LED](/advice/led-lamp): pergunte no ponto.** Ela não tem mercúrio nem está na lista da Reciclus, o programa nacional de coleta. Mas o programa diz dar o mesmo tratamento a outros tipos deixados nos coletores.
 
 ## Não vai aqui
 
-- **Fluorescente quebrada:** feche em um pote de vidro, como explicado abaixo, e pergunte ao ponto antes de levar.
-- **Incandescente e halógena:** não têm mercúrio. Se nenhum ponto aceitar, embrulhe bem e ponha no lixo comum.
-- **Termômetro de mercúrio:** guarde em estojo rígido e pergunte à prefeitura (em Fortaleza, [156](tel:156)). Se quebrou, veja o que fazer em [Remédios](/guide/medicines).
+- **[Fluorescente quebrada](/advice/broken-lamp):** feche em um pote de vidro, como explicado abaixo, e pergunte ao ponto antes de levar.
+- **[Incandescente e halógena](/advice/filament-lamp):** não têm mercúrio. Se nenhum ponto aceitar, embrulhe bem e ponha no lixo comum.
+- **[Termômetro de mercúrio](/advice/mercury-thermometer):** guarde em estojo rígido e pergunte à prefeitura (em Fortaleza, [156](tel:156)). Se quebrou, afaste as crianças, abra as janelas e não varra nem aspire.
 
 > **Nunca**
 >
@@ -84,13 +84,13 @@ A devolução é feita nos pontos da Reciclus, em lojas de todo o país. Nem tod
 
 The points are for household lamps. If you are unsure of the type, treat it as fluorescent.
 
-**LEDs: ask the point.** They hold no mercury and are not listed by Reciclus, the national collection scheme. The scheme does say that other types left in its bins are handled in the same way.
+**[LEDs](/advice/led-lamp): ask the point.** They hold no mercury and are not listed by Reciclus, the national collection scheme. The scheme does say that other types left in its bins are handled in the same way.
 
 ## Does not go here
 
-- **A broken fluorescent lamp:** seal it in a glass jar, as described below, and ask the point before you take it.
-- **Incandescent and halogen bulbs:** they hold no mercury. If no point takes them, wrap them well and put them in the ordinary rubbish.
-- **A mercury thermometer:** keep it in a rigid case and ask your city council (in Fortaleza, [156](tel:156)). If it has broken, see what to do under [Medicines](/guide/medicines).
+- **[A broken fluorescent lamp](/advice/broken-lamp):** seal it in a glass jar, as described below, and ask the point before you take it.
+- **[Incandescent and halogen bulbs](/advice/filament-lamp):** they hold no mercury. If no point takes them, wrap them well and put them in the ordinary rubbish.
+- **[A mercury thermometer](/advice/mercury-thermometer):** keep it in a rigid case and ask your city council (in Fortaleza, [156](tel:156)). If it has broken, keep children away, open the windows and do not sweep or vacuum.
 
 > **Never**
 >

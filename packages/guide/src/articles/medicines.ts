@@ -23,10 +23,10 @@ export const medicines: Article = {
 
 ## Não vai aqui
 
-- **Agulhas, seringas e lancetas:** ponha em um pote rígido, que não fure, de boca larga e com tampa. Garrafa PET é fraca demais. Feche quando chegar a dois terços e leve a um posto de saúde.
-- **Remédio veterinário:** fica fora do sistema nacional. Pergunte ao veterinário. A Farmácia-Escola da UFC anunciou em 2019 que receberia; confirme antes.
-- **Termômetro de mercúrio:** guarde em estojo rígido e pergunte à Prefeitura, no [156](tel:156).
-- **Chapa de raio X:** não jogue no lixo. Devolva à clínica ou ao hospital.
+- **[Agulhas, seringas e lancetas](/advice/needles):** ponha em um pote rígido, que não fure, de boca larga e com tampa. Garrafa PET é fraca demais. Feche quando chegar a dois terços e leve a um posto de saúde.
+- **[Remédio veterinário](/advice/vet-medicine):** fica fora do sistema nacional. Pergunte ao veterinário. A Farmácia-Escola da UFC anunciou em 2019 que receberia; confirme antes.
+- **[Termômetro de mercúrio](/advice/mercury-thermometer):** guarde em estojo rígido e pergunte à Prefeitura, no [156](tel:156).
+- **[Chapa de raio X](/advice/x-ray):** não jogue no lixo. Devolva à clínica ou ao hospital.
 - **Caixas vazias e bulas:** se estiverem limpas, podem ir com o [Papel](/guide/paper).
 
 > **Nunca**
@@ -89,7 +89,7 @@ A regra federal exige apenas um ponto em farmácia a cada 10 mil habitantes (Dec
 
 ## Goes here
 
-- Expired or unused household medicines for people
+- Expired or unused household medicines for human use
 - Compounded medicines
 - Their blister packs, bottles and tubes
 
@@ -97,10 +97,10 @@ A regra federal exige apenas um ponto em farmácia a cada 10 mil habitantes (Dec
 
 ## Does not go here
 
-- **Needles, syringes and lancets:** put them in a rigid, puncture-proof container with a wide mouth and a lid. A PET bottle is too weak. Close it when two-thirds full and take it to a health post (posto de saúde).
-- **Veterinary medicines:** the national scheme excludes them. Ask your vet. UFC's Farmácia-Escola announced in 2019 that it would take them; check first.
-- **Mercury thermometers:** keep them in a rigid case and ask the city council on [156](tel:156).
-- **X-ray film:** do not bin it. Return it to the clinic or hospital.
+- **[Needles, syringes and lancets](/advice/needles):** put them in a rigid, puncture-proof container with a wide mouth and a lid. A PET bottle is too weak. Close it when two-thirds full and take it to a health post (posto de saúde).
+- **[Veterinary medicines](/advice/vet-medicine):** the national scheme excludes them. Ask your vet. UFC's Farmácia-Escola announced in 2019 that it would take them; check first.
+- **[Mercury thermometers](/advice/mercury-thermometer):** keep them in a rigid case and ask the city council on [156](tel:156).
+- **[X-ray film](/advice/x-ray):** do not bin it. Return it to the clinic or hospital.
 - **Empty outer boxes and leaflets:** if clean, they can go with [Paper](/guide/paper).
 
 > **Never**

@@ -22,13 +22,13 @@ export const metals: Article = {
 
 ## Não vai aqui
 
-- **Botijão de gás e extintor:** devolva a um revendedor.
-- **Aerossol ou lata de tinta com produto:** use até o fim, ou mantenha fechado e pergunte à Prefeitura, no [156](tel:156).
+- **[Botijão de gás e extintor](/advice/gas-cylinder):** devolva a um revendedor.
+- **[Aerossol](/advice/aerosol) ou [lata de tinta](/advice/paint) com produto:** use até o fim, ou mantenha fechado e pergunte à Prefeitura, no [156](tel:156).
 - **Pilhas e baterias:** veja [Pilhas e baterias](/guide/batteries).
 - **Aparelhos elétricos:** veja [Eletrônicos](/guide/electronics).
-- **Agulhas de injeção:** vão para o posto de saúde, em pote rígido. Veja como em [Remédios](/guide/medicines).
-- **Palha de aço:** vai no lixo comum.
-- **Munição:** não mexa. Ligue para a polícia, [190](tel:190).
+- **[Agulhas de injeção](/advice/needles):** vão para o posto de saúde, em pote rígido.
+- **Palha de aço:** vai no [lixo comum](/advice/rubbish).
+- **[Munição](/advice/ammunition):** não mexa. Ligue para a polícia, [190](tel:190).
 
 > **Nunca**
 >
@@ -63,13 +63,13 @@ Os Ecopontos recebem metais de graça. Os recicláveis entregues lá dão descon
 
 ## Does not go here
 
-- **Gas cylinders and fire extinguishers:** return them to a dealer.
-- **Part-full aerosols and paint tins:** use them up, or keep them closed and ask the city council on [156](tel:156).
+- **[Gas cylinders and fire extinguishers](/advice/gas-cylinder):** return them to a dealer.
+- **Part-full [aerosols](/advice/aerosol) and [paint tins](/advice/paint):** use them up, or keep them closed and ask the city council on [156](tel:156).
 - **Batteries of any size:** see [Batteries](/guide/batteries).
 - **Electrical devices:** see [Electronics](/guide/electronics).
-- **Medical needles:** these go to a health post in a rigid container. See how under [Medicines](/guide/medicines).
-- **Steel wool:** this goes in the ordinary rubbish.
-- **Ammunition:** do not handle it. Call the police on [190](tel:190).
+- **[Medical needles](/advice/needles):** these go to a health post in a rigid container.
+- **Steel wool:** this goes in the [ordinary rubbish](/advice/rubbish).
+- **[Ammunition](/advice/ammunition):** do not handle it. Call the police on [190](tel:190).
 
 > **Never**
 >

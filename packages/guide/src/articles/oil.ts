@@ -22,10 +22,10 @@ Se for banha ou outra gordura sólida, pergunte antes no ponto.
 
 ## Não vai aqui
 
-- **Óleo de motor:** é tóxico. Leve na embalagem dele a quem vende lubrificante, como postos e lojas de troca de óleo.
+- **[Óleo de motor](/advice/engine-oil):** é tóxico. Leve na embalagem dele a quem vende lubrificante, como postos e lojas de troca de óleo.
 - **Filtro, estopa, graxa, fluido de freio e líquido de radiador:** pergunte no posto ou na troca de óleo.
-- **Tinta, solvente e combustível:** mantenha fechados e pergunte à Prefeitura, no [156](tel:156).
-- **Restos de comida:** vão no lixo comum.
+- **[Tinta](/advice/paint), [solvente e combustível](/advice/chemicals):** mantenha fechados e pergunte à Prefeitura, no [156](tel:156).
+- **[Restos de comida](/advice/food-scraps):** vão no lixo comum.
 
 > **Nunca**
 >
@@ -87,10 +87,10 @@ For lard or other solid fat, ask the point first.
 
 ## Does not go here
 
-- **Engine oil:** it is toxic. Take it in its own bottle to a lubricant seller, such as a petrol station or an oil-change shop.
+- **[Engine oil](/advice/engine-oil):** it is toxic. Take it in its own bottle to a lubricant seller, such as a petrol station or an oil-change shop.
 - **Filters, oily rags, machine grease, brake fluid and coolant:** ask at the petrol station or oil-change shop.
-- **Paint, solvent and fuel:** keep them closed and ask the city council on [156](tel:156).
-- **Food scraps:** these go in the ordinary rubbish.
+- **[Paint](/advice/paint), [solvent and fuel](/advice/chemicals):** keep them closed and ask the city council on [156](tel:156).
+- **[Food scraps](/advice/food-scraps):** these go in the ordinary rubbish.
 
 > **Never**
 >

@@ -20,12 +20,12 @@ export const paper: Article = {
 
 ## Não vai aqui
 
-- **Papel higiênico e papel sujo ou engordurado:** vão no lixo comum.
+- **Papel higiênico e papel sujo ou engordurado:** vão no [lixo comum](/advice/rubbish).
 - **Papel-carbono, papel encerado e fotos:** vão no lixo comum.
 - **Comprovante de maquininha (papel térmico):** vai no lixo comum.
 - **Caixas:** veja [Papelão](/guide/cardboard).
 - **Livros em bom estado:** podem ser doados. Veja [Livros](/guide/books).
-- **Chapa de raio X:** devolva à clínica ou ao hospital.
+- **[Chapa de raio X](/advice/x-ray):** devolva à clínica ou ao hospital.
 
 > **Nunca**
 >
@@ -55,12 +55,12 @@ Os Ecopontos recebem papel de graça. Os recicláveis entregues lá dão descont
 
 ## Does not go here
 
-- **Toilet paper, and soiled or greasy paper:** these go in the ordinary rubbish.
+- **Toilet paper, and soiled or greasy paper:** these go in the [ordinary rubbish](/advice/rubbish).
 - **Carbon paper, waxed paper and photographs:** these go in the ordinary rubbish.
 - **Till receipts (thermal paper):** these go in the ordinary rubbish.
 - **Boxes:** see [Cardboard](/guide/cardboard).
 - **Books in good condition:** these can be donated. See [Books](/guide/books).
-- **X-ray film:** return it to the clinic or hospital.
+- **[X-ray film](/advice/x-ray):** return it to the clinic or hospital.
 
 > **Never**
 >

@@ -24,8 +24,8 @@ Na dúvida, procure o número 1 no símbolo de reciclagem: é o código do PET.
 - **Tampas:** veja [Tampinhas](/guide/caps).
 - **Potes, sacolas e outros plásticos:** veja [Plásticos](/guide/plastics).
 - **Garrafa com óleo de cozinha usado:** deixe tampada e veja [Óleo e gordura](/guide/oil).
-- **Garrafa que guardou combustível ou veneno:** mantenha fechada e pergunte à Prefeitura, no [156](tel:156).
-- **Agulhas:** vão para o posto de saúde, em pote rígido. Veja como em [Remédios](/guide/medicines).
+- **Garrafa que guardou [combustível](/advice/chemicals) ou [veneno](/advice/pesticide):** mantenha fechada e pergunte à Prefeitura, no [156](tel:156).
+- **[Agulhas](/advice/needles):** vão para o posto de saúde, em pote rígido.
 
 > **Nunca**
 >
@@ -59,8 +59,8 @@ If unsure, look for a 1 in the recycling symbol: that is the code for PET.
 - **Caps:** see [Bottle caps](/guide/caps).
 - **Tubs, bags and other plastics:** see [Plastics](/guide/plastics).
 - **A bottle of used cooking oil:** keep it capped and see [Oil and grease](/guide/oil).
-- **A bottle that held fuel or poison:** keep it closed and ask the city council on [156](tel:156).
-- **Needles:** these go to a health post in a rigid container. See how under [Medicines](/guide/medicines).
+- **A bottle that held [fuel](/advice/chemicals) or [poison](/advice/pesticide):** keep it closed and ask the city council on [156](tel:156).
+- **[Needles](/advice/needles):** these go to a health post in a rigid container.
 
 > **Never**
 >

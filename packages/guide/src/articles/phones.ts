@@ -8,7 +8,7 @@ export const phones: Article = {
   body: {
     pt: `## Como preparar e levar
 
-1. **Confira a bateria primeiro.** Estufou, vazou ou esquenta demais? Não ligue, não carregue nem leve ao coletor: veja “Em caso de acidente”.
+1. **Confira a bateria primeiro.** Estufou, vazou ou esquenta demais? Não ligue o aparelho, não recarregue nem leve ao coletor: veja “Em caso de acidente”.
 2. **Salve o que é seu.** Faça backup, inclusive das conversas. Transfira banco, Pix, gov.br e códigos de verificação.
 3. **Saia das contas e restaure** o padrão de fábrica. Só apagar arquivos não basta.
 4. **Tire o chip e o cartão de memória.**
@@ -28,13 +28,13 @@ export const phones: Article = {
 
 ## Não vai aqui
 
-- **Celular com bateria estufada, furada ou vazando:** nem no coletor, nem no lixo. Ligue antes para a assistência técnica do fabricante.
+- **[Celular com bateria estufada, furada ou vazando](/advice/swollen-battery):** nem no coletor, nem no lixo. Ligue antes para a assistência técnica do fabricante.
 - **Notebook e carregador portátil (power bank):** veja [Eletrônicos](/guide/electronics).
 - **Pilhas:** veja [Pilhas e baterias](/guide/batteries).
 
 > **Nunca**
 >
-> - Não carregue nem ligue um celular danificado, nem para apagar os dados.
+> - Não recarregue nem ligue um celular danificado, nem para apagar os dados.
 > - Não fure a bateria nem desmonte o aparelho.
 > - Não pegue em bateria estufada ou rompida sem proteger as mãos.
 > - Não ponha bateria estufada no coletor.
@@ -48,7 +48,7 @@ export const phones: Article = {
 
 **Vazando ou com cheiro forte:** é sinal de perigo. Pare de usar e não recarregue. Não toque sem proteger as mãos. Fale com a assistência técnica do fabricante.
 
-**Estufado, mas frio:** pare de usar e não carregue. Com as mãos protegidas, ponha em uma lata com areia seca, sem vedar. Deixe à sombra, fora dos cômodos da casa, e ligue para a assistência técnica do fabricante antes de levar.
+**Estufado, mas frio:** pare de usar e não recarregue. Com as mãos protegidas, ponha em uma lata com areia seca, sem vedar. Deixe à sombra, fora dos cômodos da casa, e ligue para a assistência técnica do fabricante antes de levar.
 
 ## Por que importa
 
@@ -92,7 +92,7 @@ Apagar os dados é responsabilidade sua, e a entrega é definitiva (arts. 31 e 3
 
 ## Does not go here
 
-- **A phone with a swollen, pierced or leaking battery:** not in a collection bin, and not in the rubbish. Phone the maker's service centre first.
+- **[A phone with a swollen, pierced or leaking battery](/advice/swollen-battery):** not in a collection bin, and not in the rubbish. Phone the maker's service centre first.
 - **Laptops and power banks:** see [Electronics](/guide/electronics).
 - **Household batteries:** see [Batteries](/guide/batteries).
 

@@ -21,11 +21,11 @@ Se for isopor, cano de PVC ou embalagem metalizada, como a de salgadinho, pergun
 
 ## Não vai aqui
 
-- **Frasco de óleo de motor:** leve a quem vende lubrificante. Veja [Óleo e gordura](/guide/oil).
-- **Embalagem de veneno:** siga o rótulo. A de agrotóxico volta a quem vendeu; se for de uso doméstico, ligue para o fabricante.
+- **[Frasco de óleo de motor](/advice/engine-oil):** pergunte a quem vende lubrificante onde devolver.
+- **[Embalagem de veneno](/advice/pesticide):** siga o rótulo. A de agrotóxico volta a quem vendeu; se for de uso doméstico, ligue para o fabricante.
 - **Cartucho e toner:** veja [Cartuchos](/guide/cartridges).
-- **Seringas:** vão para o posto de saúde, em pote rígido. Veja como em [Remédios](/guide/medicines).
-- **Fralda, esponja e cabo de panela:** vão no lixo comum.
+- **[Seringas](/advice/needles):** vão para o posto de saúde, em pote rígido.
+- **Fralda, esponja e cabo de panela:** vão no [lixo comum](/advice/rubbish).
 
 > **Nunca**
 >
@@ -61,11 +61,11 @@ For polystyrene foam, PVC pipe or metallised wrappers such as crisp packets, ask
 
 ## Does not go here
 
-- **Engine-oil bottles:** take them to a lubricant seller. See [Oil and grease](/guide/oil).
-- **Pesticide containers:** follow the label. Farm products go back to the seller; for household poisons, phone the maker.
+- **[Engine-oil bottles](/advice/engine-oil):** ask a lubricant seller where to return them.
+- **[Pesticide containers](/advice/pesticide):** follow the label. Farm products go back to the seller; for household poisons, phone the maker.
 - **Ink and toner:** see [Cartridges](/guide/cartridges).
-- **Syringes:** these go to a health post in a rigid container. See how under [Medicines](/guide/medicines).
-- **Nappies, sponges and pan handles:** these go in the ordinary rubbish.
+- **[Syringes](/advice/needles):** these go to a health post in a rigid container.
+- **Nappies, sponges and pan handles:** these go in the [ordinary rubbish](/advice/rubbish).
 
 > **Never**
 >

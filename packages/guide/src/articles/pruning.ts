@@ -19,10 +19,10 @@ export const pruning: Article = {
 
 ## Não vai aqui
 
-- **Restos de comida:** o Ecoponto não recebe. Vão no lixo comum.
+- **[Restos de comida](/advice/food-scraps):** o Ecoponto não recebe. Vão no lixo comum.
 - **Tijolo e concreto:** veja [Entulho](/guide/debris).
 - **Móveis de madeira:** veja [Móveis](/guide/furniture).
-- **Veneno de jardim e a embalagem dele:** siga o rótulo e ligue para o fabricante.
+- **[Veneno de jardim e a embalagem dele](/advice/pesticide):** siga o rótulo e ligue para o fabricante.
 
 > **Nunca**
 >
@@ -56,10 +56,10 @@ Denuncie o descarte irregular pelo [156](tel:156).
 
 ## Does not go here
 
-- **Food scraps:** Ecopontos refuse them. They go in the ordinary rubbish.
+- **[Food scraps](/advice/food-scraps):** Ecopontos refuse them. They go in the ordinary rubbish.
 - **Brick and concrete:** see [Construction debris](/guide/debris).
 - **Wooden furniture:** see [Furniture](/guide/furniture).
-- **Garden pesticides and their containers:** follow the label and phone the maker.
+- **[Garden pesticides and their containers](/advice/pesticide):** follow the label and phone the maker.
 
 > **Never**
 >

@@ -20,8 +20,8 @@ Se forem muitos ou muito grandes, pergunte antes no ponto.
 
 ## Não vai aqui
 
-- **Bateria de carro ou moto:** devolva a quem vende. Veja [Pilhas e baterias](/guide/batteries).
-- **Óleo de motor:** devolva a quem vende lubrificante. Veja [Óleo e gordura](/guide/oil).
+- **[Bateria de carro ou moto](/advice/car-battery):** devolva a quem vende. Veja [Pilhas e baterias](/guide/batteries).
+- **[Óleo de motor](/advice/engine-oil):** devolva a quem vende lubrificante.
 
 > **Nunca**
 >
@@ -54,8 +54,8 @@ If you have many, or very large ones, ask the point first.
 
 ## Does not go here
 
-- **Car and motorcycle batteries:** return them to a seller. See [Batteries](/guide/batteries).
-- **Engine oil:** return it to a lubricant seller. See [Oil and grease](/guide/oil).
+- **[Car and motorcycle batteries](/advice/car-battery):** return them to a seller. See [Batteries](/guide/batteries).
+- **[Engine oil](/advice/engine-oil):** return it to a lubricant seller.
 
 > **Never**
 >
