@@ -1,0 +1,71 @@
+import { ENDINGS, SOUNDS, WORD_SHAPES } from "./rules/language";
+import { createTextIndex } from "./text-index";
+import { singular, stem } from "./words";
+
+const MIN_FOR_ONE_SLIP = 5;
+const MIN_FOR_TWO_SLIPS = 9;
+
+function soundOf(word: string): string {
+  return SOUNDS.reduce((sound, rule) => sound.replace(...rule), word);
+}
+
+function swapsOf(word: string): string[] {
+  return Array.from(
+    word.slice(1),
+    (letter, at) => word.slice(0, at) + letter + word.charAt(at) + word.slice(at + 2),
+  );
+}
+
+function basesOf(word: string): string[] {
+  return ENDINGS.filter(([ending]) => ending.test(word)).map((rule) => word.replace(...rule));
+}
+
+/** Maps what was typed to the known words. Where several fit, the earliest in `known` wins. */
+export function createSpeller(known: string[]) {
+  const words = [...new Set(known)].map((word, order) => ({
+    word,
+    order,
+    sound: soundOf(singular(word)),
+  }));
+  const stems = new Set(words.map(({ word }) => stem(word)));
+  const findBySound = createTextIndex(words, ({ sound }) => sound);
+  const knows = (word: string) => stems.has(stem(word));
+  const earliest = (found: typeof words) => found.sort((a, b) => a.order - b.order)[0]?.word;
+
+  /** The same word in another form: a diminutive, a spelling by ear or two letters swapped. */
+  function respell(word: string): string | undefined {
+    if (word.length < 3) return undefined;
+    return (
+      basesOf(singular(word)).find(knows) ??
+      earliest(findBySound(soundOf(singular(word)), {})) ??
+      (word.length > 3 ? swapsOf(word).find(knows) : undefined)
+    );
+  }
+
+  function near(word: string, slips: number): string | undefined {
+    const sound = soundOf(singular(word));
+    const found = findBySound(sound, { fuzzy: slips }).filter(
+      (other) => other.sound[0] === sound[0] || word.length > 7,
+    );
+    // In a short word, any slip but a dropped letter too often makes another real word.
+    const longer = found.filter((other) => other.word.length > singular(word).length);
+    return earliest(longer) ?? (word.length > MIN_FOR_ONE_SLIP ? earliest(found) : undefined);
+  }
+
+  /** A less certain reading: a letter or two wrong, or a word shaped like a drug's name. */
+  function guess(word: string): string | undefined {
+    return (
+      (word.length >= MIN_FOR_ONE_SLIP && !/\d/.test(word) ? near(word, 1) : undefined) ??
+      WORD_SHAPES.find(([shape]) => shape.test(word))?.[1] ??
+      (word.length >= MIN_FOR_TWO_SLIPS ? near(word, 2) : undefined)
+    );
+  }
+
+  function finish(start: string): string | undefined {
+    return earliest(findBySound(soundOf(start), { prefix: true }));
+  }
+
+  return { knows, respell, guess, finish };
+}
+
+export type Speller = ReturnType<typeof createSpeller>;

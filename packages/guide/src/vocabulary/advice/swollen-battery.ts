@@ -1,0 +1,7 @@
+export const swollenBattery = {
+  pt: `
+    # Lithium
+    bateria estufada, bateria inchada, celular estufado`,
+  en: `
+    swollen battery`,
+};

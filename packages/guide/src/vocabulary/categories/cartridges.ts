@@ -1,0 +1,23 @@
+export const cartridges = {
+  pt: `
+    # Ink
+    cartucho, toner, cartucho de tinta, cartucho de impressora, tinta de impressora,
+    cartucho jato de tinta, cartucho colorido, cartucho preto, cartucho recarregado,
+    cartucho remanufaturado, cartucho compatível, refil de tinta, refil de impressora,
+    tanque de tinta, cabeça de impressão, cabeçote de impressora, bulk ink, tinta sublimática,
+    garrafinha de tinta, fita de impressora, fita matricial, suprimento de impressora
+
+    # Toner
+    tonner, cartucho de toner, toner de impressora, toner de copiadora, toner laser, pó de toner,
+    pó de impressora, refil de toner, cilindro de impressora, cilindro de toner,
+    unidade de imagem, fotocondutor, revelador de copiadora, tambor de impressora
+
+    # Brands and models
+    cartucho HP, cartucho Epson, cartucho Canon, cartucho Lexmark, toner HP, toner Brother,
+    toner Samsung, toner Xerox, toner Ricoh, toner Kyocera, tinta Epson, tinta HP, tinta Canon,
+    refil Epson, tinta EcoTank, refil EcoTank, HP 664, HP 662, HP 667, HP 122, HP 60, HP 85A,
+    Epson 544, Epson 664, Epson 504, Brother TN, Canon PG`,
+  en: `
+    cartridge, ink cartridge, printer cartridge, toner cartridge, printer ink, ink,
+    inkjet cartridge, printer toner, drum unit, printer drum, ink bottle, printer ribbon`,
+};

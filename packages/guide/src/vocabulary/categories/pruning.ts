@@ -1,0 +1,12 @@
+export const pruning = {
+  pt: `
+    # Garden
+    poda, galho, restos de poda, galho de árvore, árvore, folha, folha seca, folhagem, galhada,
+    garrancho, graveto, ramo, tronco, toco, raiz, grama, capim, mato, capina, roçado, arbusto,
+    cerca viva, planta, flor, trepadeira, bambu, cacto, jardinagem, jardim?, basculho,
+    palha de coqueiro, palha de carnaúba, palha, coqueiro, palmeira, bananeira, cajueiro, nim,
+    pé de manga, pé de pau, erva daninha`,
+  en: `
+    pruning waste, pruning, branch, tree, leaves, twigs, grass, grass clippings, garden waste,
+    yard waste, weeds, hedge, palm fronds, plant`,
+};
