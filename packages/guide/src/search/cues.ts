@@ -1,5 +1,6 @@
 import { readList } from "../vocabulary/list";
 import type { Reading } from "./reading";
+import { NEGATIONS } from "./rules/language";
 import { keyOf, splitWords } from "./words";
 
 /**
@@ -10,12 +11,13 @@ export type Rule<T> = { when: string[]; unless?: string; answer: T };
 
 const LONGEST_CUE = 4;
 
+/** Every run of words that could be a cue, except those denied: "sem fumaça" has no smoke. */
 export function phrasesIn(stems: string[]): string[] {
-  return stems.flatMap((_, start) =>
-    stems
-      .slice(start, start + LONGEST_CUE)
-      .map((_, extra) => stems.slice(start, start + extra + 1).join(" ")),
-  );
+  return stems.flatMap((_, start) => {
+    if (NEGATIONS.has(stems[start - 1] ?? "")) return [];
+    const run = stems.slice(start, start + LONGEST_CUE);
+    return run.map((_, last) => run.slice(0, last + 1).join(" "));
+  });
 }
 
 /** Blanks the words of longer terms, so that "detector de fumaça" does not speak of smoke. */

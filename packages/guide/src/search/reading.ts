@@ -6,7 +6,6 @@ import { splitWords, stem } from "./words";
 /** A query in known words, and the terms among them. */
 export type Reading = { stems: string[]; mentions: Mention[] };
 
-const MIN_TO_FINISH = 4;
 const LONGEST_WORD = 30;
 
 /** The word being typed, finished so that it ends the longest term that it can. */
@@ -35,12 +34,14 @@ function withoutStrayGuesses(mentions: Mention[], guessed: Set<number>): Mention
 }
 
 export function readQuery(query: string, terms: Terms, speller: Speller): Reading {
-  const typed = splitWords(REWRITES.reduce((text, rule) => text.replace(...rule), query));
+  const typed = splitWords(REWRITES.reduce((text, rule) => text.replace(...rule), query))
+    .filter((word) => word.length <= LONGEST_WORD)
+    .flatMap(speller.separate);
   const words: string[] = [];
   const guessed = new Set<number>();
 
   function read(word: string, at: number): string {
-    if (speller.knows(word) || word.length > LONGEST_WORD || /^\d+$/.test(word)) return word;
+    if (speller.knows(word) || /^\d+$/.test(word)) return word;
     const isLast = at === typed.length - 1;
     const finished = isLast ? finishTerm(words, word, terms) : undefined;
     const respelled = finished ? undefined : speller.respell(word);
@@ -48,7 +49,7 @@ export function readQuery(query: string, terms: Terms, speller: Speller): Readin
     guessed.add(at);
     const guess = finished ?? speller.guess(word);
     if (guess) return guess;
-    return (isLast && word.length >= MIN_TO_FINISH && speller.finish(word)) || word;
+    return (isLast && speller.finish(word)) || word;
   }
 
   typed.forEach((word, at) => words.push(read(word, at)));

@@ -2,6 +2,8 @@ import { ENDINGS, SOUNDS, WORD_SHAPES } from "./rules/language";
 import { createTextIndex } from "./text-index";
 import { singular, stem } from "./words";
 
+const MIN_PART = 4;
+const MIN_TO_FINISH = 5;
 const MIN_FOR_ONE_SLIP = 5;
 const MIN_FOR_TWO_SLIPS = 9;
 
@@ -54,18 +56,31 @@ export function createSpeller(known: string[]) {
 
   /** A less certain reading: a letter or two wrong, or a word shaped like a drug's name. */
   function guess(word: string): string | undefined {
+    const { length } = soundOf(word);
     return (
-      (word.length >= MIN_FOR_ONE_SLIP && !/\d/.test(word) ? near(word, 1) : undefined) ??
+      (length >= MIN_FOR_ONE_SLIP && !/\d/.test(word) ? near(word, 1) : undefined) ??
       WORD_SHAPES.find(([shape]) => shape.test(word))?.[1] ??
-      (word.length >= MIN_FOR_TWO_SLIPS ? near(word, 2) : undefined)
+      (length >= MIN_FOR_TWO_SLIPS ? near(word, 2) : undefined)
     );
   }
 
   function finish(start: string): string | undefined {
-    return earliest(findBySound(soundOf(start), { prefix: true }));
+    const sound = soundOf(start);
+    if (sound.length < MIN_TO_FINISH) return undefined;
+    return earliest(findBySound(sound, { prefix: true }));
   }
 
-  return { knows, respell, guess, finish };
+  /** Two known words typed without their space, or else the word as it is. */
+  function separate(word: string): string[] {
+    if (knows(word)) return [word];
+    for (let at = MIN_PART; at <= word.length - MIN_PART; at++) {
+      const parts = [word.slice(0, at), word.slice(at)];
+      if (parts.every(knows) && !respell(word) && !guess(word)) return parts;
+    }
+    return [word];
+  }
+
+  return { knows, respell, guess, finish, separate };
 }
 
 export type Speller = ReturnType<typeof createSpeller>;

@@ -42,7 +42,7 @@ function materialOf(head: Mention, others: Mention[]): Mention | undefined {
   return others.find(
     ({ key, entry }) =>
       grammar.MATERIALS.has(key) &&
-      !(entry.destination === "plastics" && grammar.SORTED_PLASTICS.has(head.entry.destination)),
+      ![entry, head.entry].every(({ destination }) => grammar.PLASTIC.has(destination)),
   );
 }
 

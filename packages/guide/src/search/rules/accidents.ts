@@ -1,7 +1,7 @@
 import type { EmergencyId } from "../../answers";
 import type { Rule } from "../cues";
 import * as cue from "./accident-cues";
-import { BROKEN, LAMP, LEAKING, OIL } from "./safety-cues";
+import { BROKEN, LAMP, LEAKING, OIL, PACK } from "./safety-cues";
 
 const REMEDY = "@medicines, @vet-medicine";
 const PAN = `${OIL}, panela, frigideira, fritadeira, pan`;
@@ -13,7 +13,11 @@ export const ACCIDENT_RULES: Rule<EmergencyId>[] = [
     answer: "swallowed-battery",
   },
   {
-    when: [cue.CELL, cue.DEPENDANT, "ouvido, boca, ear, mouth, tomou"],
+    when: [
+      cue.CELL,
+      cue.DEPENDANT,
+      `ouvido, boca, ear, mouth, tomou, sumiu, missing, ${cue.UNWELL}`,
+    ],
     answer: "swallowed-battery",
   },
   { when: [cue.GAS, `${cue.ESCAPING}, ${cue.TASTED}, ${cue.UNWELL}`], answer: "gas-leak" },
@@ -54,37 +58,43 @@ export const ACCIDENT_RULES: Rule<EmergencyId>[] = [
   },
   {
     when: [PAN, `${cue.FIRE}, ${cue.BURNED}, queimando, burning`],
-    unless: cue.NOT_FIRE,
     answer: "oil-fire",
   },
   {
     when: [OIL, "quente, fervendo, hot, boiling, burned, burnt", `${cue.BODY}, ${cue.DEPENDANT}`],
     answer: "oil-fire",
   },
-  { when: [cue.DEVICE, cue.FIRE], unless: cue.NOT_FIRE, answer: "battery-fire" },
+  { when: [cue.DEVICE, cue.FIRE], answer: "battery-fire" },
   {
-    when: [`${cue.TOXIC}, ${OIL}`, `${cue.BODY}, ${cue.BURNED}`],
+    when: [cue.TOXIC, `${cue.ON_BODY}, ${cue.BURNED}`],
     unless: `${REMEDY}, maquiagem, cosmético, desodorante`,
     answer: "chemical-splash",
   },
   {
-    when: [`${cue.TOXIC}, ${cue.CELL}`, cue.BODY, `${cue.SPLASHED}, ${LEAKING}, líquido, fluid`],
+    when: [
+      `${cue.TOXIC}, ${cue.CELL}, ${OIL}`,
+      cue.BODY,
+      `${cue.SPLASHED}, ${LEAKING}, líquido, fluid`,
+    ],
     unless: "colírio",
     answer: "chemical-splash",
   },
   { when: [cue.CELL, `${cue.EYE}, ${cue.BURNED}`], answer: "chemical-splash" },
+  { when: [`${PACK}, @phones`, "estourou, pocou, burst, blew up"], answer: "battery-fire" },
   { when: [cue.DEVICE, cue.OVERHEATING], answer: "battery-fire" },
 
   { when: [`${cue.SWALLOWED}, ${cue.UNWELL}`], answer: "other" },
+  { when: [cue.ON_BODY, cue.SPLASHED], unless: REMEDY, answer: "other" },
+  { when: [LAMP, BROKEN, `${cue.DEPENDANT}, grávida, pregnant`], answer: "other" },
   { when: [cue.INSERTED, cue.ORIFICE], answer: "other" },
   {
     when: [cue.DEPENDANT, cue.TASTED],
     unless: "@clothes, @furniture, @books, =pet",
     answer: "other",
   },
-  { when: [cue.FIRE], unless: cue.NOT_FIRE, answer: "other" },
+  { when: [cue.FIRE], answer: "other" },
   {
-    when: [cue.BODY, `${cue.SPLASHED}, cortei, cortou, corte, furei, furou, cut, burned, burnt`],
+    when: [cue.BODY, "cortei, cortou, corte, furei, furou, cut, burned, burnt"],
     unless: `${REMEDY}, @pruning, @furniture`,
     answer: "other",
   },

@@ -22,6 +22,8 @@ export const FILLER = `
   escritório trabalho empresa escola colégio igreja loja mercado farmácia posto ponto local lugar
   ecoponto bairro cidade centro Fortaleza Ceará Aldeota Messejana Meireles Parangaba Benfica Papicu
   Montese Fátima Caucaia barra praia ralo esgoto chão festa evento tratamento almoço jantar horário
+  vômito enjoo dor febre gripe tosse cabeça pressão coração estômago diarreia alergia doente médico
+  quebrar queimar comer beber tomar toma tomo tomava lavar abrir aberto fechado embalar separar
   mãe mainha pai avó vó vovó tia tio irmão irmã marido esposa mulher homem vizinho vizinha amigo macho
   where what how who which when i we you it is are was be have has had does should could want need to
   go goes put take throw away out dispose disposal get rid recycle recycling donate drop off bring

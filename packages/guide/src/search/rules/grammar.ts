@@ -29,8 +29,8 @@ export const PACKAGING = destinations(
 export const MATERIALS = words(`
   vidro, plastico, isopor, pet, metal, aluminio, ferro, aco, inox, cobre, papel, papelao, lona,
   pano, tecido, porcelana, glass, plastic, aluminium, aluminum, steel, paper, cardboard`);
-/** Plastic things with a category of their own. */
-export const SORTED_PLASTICS = destinations("pet", "caps");
+/** Naming the plastic does not move a thing between these: "tampa de garrafa pet" is a cap. */
+export const PLASTIC = destinations("plastics", "pet", "caps");
 
 /** Contents that decide where their container goes. */
 export const DECIDING_CONTENTS = destinations(

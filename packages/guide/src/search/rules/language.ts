@@ -9,6 +9,8 @@ export const SKIPPED = new Set(
     meus, minhas, seu, sua, tipo, the, an, my, his, her, our, their, its, some`),
 );
 
+export const NEGATIONS = new Set(readList("nao, nem, sem, nunca, not, never, without"));
+
 export const ALIASES = new Map([
   ...readList("na, nos, nas, em, num, numa").map((word) => [word, "no"] as const),
   ["plastica", "plastico"],
@@ -23,6 +25,10 @@ export const ALIASES = new Map([
 export const REWRITES: Rewrite[] = [
   [/\b(sae ?\d\d|\d{1,2} ?w ?[2-9]0|\d\dw\d+|dot ?[345])\b/g, "lubrificante"],
   [/\bmoto ?([gzx]\d*|e\d+|e$)\b/g, "motorola"],
+  [/\bolho (?=(de |do )?(cozinha|fritura|soja|motor|carro|moto|usado)\b)/g, "oleo "],
+  [/\bpeg(ou?|and?o) f[ogu]{1,4}\b/g, "fogo"],
+  [/\bnao para de\b/g, ""],
+  [/\b(se|como|quem|que) chama\b/g, ""],
   [/\bcan (i|we|you|it|this)\b/g, ""],
   [/\b(cr|lr|sr) (\d+)/g, "$1$2"],
 ];
@@ -52,6 +58,7 @@ export const SOUNDS: Rewrite[] = [
   [/[cs]h/g, "x"],
   [/lh|le(?=[ao])/g, "li"],
   [/^h/, ""],
+  [/^p[ei]n(?=e)/, "pn"],
   [/[sx]?c(?=[ei])|z/g, "s"],
   [/qu?|ck?/g, "k"],
   [/g(?=[ei])/g, "j"],
@@ -77,6 +84,7 @@ export const WORD_SHAPES: Rewrite[] = [
   [/..(glutida|gliptina|flozina|[ai]zina|amina|amida|caina|xabana|triptana|gestrel)$/, "remedio"],
   [/^(\d*(mg|mcg)|cloridrato|maleato)$/, "remedio"],
   [/^(cr|lr|sr)\d{2,4}[a-z]*$/, "pilha"],
+  [/^cef[aetu]\w{4,}$/, "remedio"],
   [/^tn\d{3,4}$/, "toner"],
   [/^iphone\d+$/, "iphone"],
 ];

@@ -18,6 +18,8 @@ const OVERRIDING: AdviceId[] = [
 /** The first rule that applies takes the place of the phrase's subject. */
 export const SAFETY_RULES: Rule<Destination>[] = [
   { when: [cue.OIL, `${cue.VEHICLE}, ${cue.MACHINERY}`], answer: "engine-oil" },
+  // "Óleo queimado" is what mechanics call used engine oil.
+  { when: ["óleo queimado, óleo preto"], unless: cue.KITCHEN, answer: "engine-oil" },
   ...OVERRIDING.map((id) => ({ when: [`@${id}`], answer: id })),
   { when: ["caneta, pen, aplicador", "@medicines, emagrecer, diabetes"], answer: "needles" },
   { when: [cue.REMEDY, cue.PEST], unless: "picada, alergia, bite", answer: "pesticide" },
@@ -48,7 +50,7 @@ export const SAFETY_RULES: Rule<Destination>[] = [
     unless: `${cue.LAMP}, @batteries`,
     answer: "mercury-thermometer",
   },
-  { when: [cue.LAMP_ITSELF, cue.BROKEN], unless: cue.UNBROKEN, answer: "broken-lamp" },
+  { when: [cue.LAMP_ITSELF, cue.BROKEN], answer: "broken-lamp" },
   { when: ["=lamps", "led"], answer: "led-lamp" },
   { when: ["=lamps", "@filament-lamp"], unless: "fluorescente", answer: "filament-lamp" },
   { when: [cue.LAMP, "=glass, =flat-glass"], answer: "lamps" },

@@ -12,7 +12,13 @@ export const rubbish = {
     palha de aço, Bombril, cabo de panela, fita adesiva, adesivo, etiqueta, papel-carbono,
     papel engordurado, papel sujo, papel térmico, papel-manteiga, papelão engordurado,
     caixa de pizza engordurada, cupom fiscal, nota fiscal, comprovante, foto, fotografia,
-    filtro de café, rolha, vela, espuma, borracha, vassoura, guarda-chuva`,
+    filtro de café, rolha, vela, espuma, borracha, vassoura, guarda-chuva
+
+    # Other rubbish
+    papel de bala, papel plastificado, papel encerado, papel de parede, pano de chão, pano sujo,
+    roupa mofada, livro mofado, palito de dente, palito de picolé, fósforo, cinzas, carvão,
+    poeira, cabelo?, sabonete, bexiga, balão, elástico, lápis, giz, EVA, saquinho de chá,
+    bolsa de colostomia, sonda`,
   en: `
     nappy, diaper, toilet paper, paper towel, tissue, napkin, wet wipes, sanitary pad,
     cigarette butt, sponge, receipt, face mask, cat litter, razor`,

@@ -17,7 +17,13 @@ export const appliances = {
 
     # Brands
     Brastemp, Consul, Electrolux, Esmaltec, Arno, Walita, Mondial, Britânia, Mallory, Cadence,
-    Oster, Dako, Midea, Springer, Frigidaire`,
+    Oster, Dako, Midea, Springer, Frigidaire
+
+    # Other appliances
+    máquina de café, máquina de pão, máquina de gelo, máquina de secar, panela de arroz, forninho,
+    churrasqueira elétrica, fogareiro, moedor, iogurteira, sorveteira, vaporizador, ferro a vapor,
+    lavadora de alta pressão, escova secadora, ducha, torneira elétrica, circulador de ar,
+    ventilador de teto, condensadora, cervejeira, congelador, Nespresso?, Lorenzetti`,
   en: `
     appliance, fridge, refrigerator, stove, cooker, oven, microwave, washing machine, washer,
     dryer, dishwasher, air conditioner, fan, blender, toaster, kettle, coffee maker,

@@ -20,7 +20,15 @@ export const batteries = {
 
     # Brands
     Duracell, Rayovac, Energizer, Eveready, Eneloop, amarelinha, Panasonic?, Elgin?, Maxell?,
-    Alfacell, Varta`,
+    Alfacell, Varta
+
+    # Other sizes and uses
+    pilha C, pilha de lítio, pilha de mouse, pilha de calculadora, pilha de mercúrio,
+    pilha redonda, pilha chata, pilha fina, pilha de câmera, pilha auditiva, bateria de controle,
+    bateria de lanterna, bateria de aparelho auditivo, bateria de balança, bateria de calculadora,
+    bateria de caixa de som, bateria de aspirador, bateria de ferramenta, bateria de filmadora,
+    bateria de videogame, bateria de aeromodelo, bateria de níquel, bateria de polímero,
+    zinco-carbono`,
   en: `
     battery, AA battery, AAA battery, alkaline battery, rechargeable battery, lithium battery,
     lithium, button cell, coin cell, button battery, watch battery, laptop battery, drill battery,

@@ -16,7 +16,12 @@ export const cartridges = {
     cartucho HP, cartucho Epson, cartucho Canon, cartucho Lexmark, toner HP, toner Brother,
     toner Samsung, toner Xerox, toner Ricoh, toner Kyocera, tinta Epson, tinta HP, tinta Canon,
     refil Epson, tinta EcoTank, refil EcoTank, HP 664, HP 662, HP 667, HP 122, HP 60, HP 85A,
-    Epson 544, Epson 664, Epson 504, Brother TN, Canon PG`,
+    Epson 544, Epson 664, Epson 504, Brother TN, Canon PG
+
+    # Other names
+    cartucho vazio, toner vazio, cartucho original, cartucho de plotter, cartucho de fax,
+    toner Lexmark, toner Canon, toner Oki, kit de recarga, tinta de plotter, tinta de cartucho,
+    frasco de tinta de impressora, HP 21, HP 22, HP 954, HP 105A, Epson T664, Epson T544`,
   en: `
     cartridge, ink cartridge, printer cartridge, toner cartridge, printer ink, ink,
     inkjet cartridge, printer toner, drum unit, printer drum, ink bottle, printer ribbon`,

@@ -35,12 +35,13 @@ export const electronics = {
     # Around the house
     roteador, modem, repetidor, telefone fixo, telefone sem fio, interfone, campainha, alarme,
     sensor, detector de fumaça, babá eletrônica, videogame, video game, console, joystick,
-    cartucho de videogame, drone, brinquedo eletrônico, brinquedo de pilha,
-    carrinho de controle remoto, hoverboard, patinete elétrico, relógio, smartwatch,
-    pulseira inteligente, despertador, calculadora, maquininha de cartão, máquina de cartão,
-    maquineta, GPS, lanterna, luminária, luz de emergência, luminária de emergência, abajur,
-    lustre, raquete elétrica, raquete de mosquito, raquete de muriçoca, balança, furadeira,
-    parafusadeira, lixadeira, esmerilhadeira, ferro de solda, multímetro
+    cartucho de videogame, drone, brinquedo eletrônico, brinquedo de pilha, brinquedo com pilha,
+    brinquedo com bateria, carrinho de controle remoto, hoverboard, patinete elétrico, relógio,
+    smartwatch, pulseira inteligente, despertador, calculadora, maquininha de cartão,
+    máquina de cartão, maquineta, GPS, lanterna, luminária, luz de emergência,
+    luminária de emergência, abajur, lustre, raquete elétrica, raquete de mosquito,
+    raquete de muriçoca, balança, furadeira, parafusadeira, lixadeira, esmerilhadeira,
+    ferro de solda, multímetro
 
     # Health and grooming
     escova de dente elétrica, barbeador elétrico, máquina de cortar cabelo, máquina de barbear,
@@ -52,7 +53,21 @@ export const electronics = {
     Alexa, Echo Dot, Chromecast, Fire Stick, Roku, PlayStation, PS2, PS3, PS4, PS5, Xbox,
     Nintendo, Wii, Atari, GoPro, JBL, Dell?, Lenovo?, Acer?, Asus?, Positivo?, Multilaser?,
     Intelbras?, TP-Link, Sony?, LG?, HP?, Epson?, Canon?, Philco?, Semp?, Toshiba?, CCE?,
-    Gradiente?, AOC?, TCL?, Logitech?, Makita?`,
+    Gradiente?, AOC?, TCL?, Logitech?, Makita?
+
+    # Less common devices
+    all in one, leitor de cartão, leitor de código de barras, hub USB, switch, mouse sem fio,
+    placa lógica, fonte de notebook, fonte de computador, cabo de TV, cabo coaxial, cabo VGA,
+    Arduino, Raspberry Pi, caixa registradora, relógio de ponto, agenda eletrônica,
+    máquina de escrever, máquina de calcular, retroprojetor, plotter, plastificadora,
+    fragmentadora, rádio-relógio, rádio comunicador, walkie-talkie, pager, som de carro,
+    central multimídia, subwoofer, receiver, karaokê, teclado musical, violão elétrico,
+    ring light, óculos de realidade virtual, controle de videogame, controle de portão,
+    fita de videogame, cartucho de Nintendo, cartucho de Atari, cartucho de jogo, Game Boy,
+    Mega Drive, PSP, Tamagotchi, fechadura eletrônica, rastreador, AirTag, DVR, inversor,
+    robô aspirador, serra elétrica, pistola de cola quente, massageador, vibrador, Garmin,
+    Amazfit, Vaio, Compaq, ThinkPad, Inspiron, DeskJet, LaserJet, D-Link, Kingston, SanDisk,
+    Seagate, Nikon, Kodak, Fire TV, leitor de DVD, tocador de CD, celular de brinquedo`,
   en: `
     electronics, e-waste, ewaste, computer, laptop, television, printer, keyboard, screen?,
     router, cable, cord, power cord, power strip, power supply, laptop charger, battery charger,

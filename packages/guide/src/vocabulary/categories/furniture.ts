@@ -10,7 +10,13 @@ export const furniture = {
     # Storage
     estante, rack, painel de TV, cômoda, criado-mudo, roupeiro, sapateira, penteadeira,
     prateleira, aparador, balcão, bancada, cristaleira, petisqueiro, buffet, baú, gaveta,
-    gaveteiro, fruteira, gabinete de cozinha, gabinete de pia, MDF?, compensado?, tábua de passar`,
+    gaveteiro, fruteira, gabinete de cozinha, gabinete de pia, MDF?, compensado?, tábua de passar
+
+    # Other pieces
+    mesa de cabeceira, mesa de plástico, cadeira de praia, cadeira de rodas, cadeira gamer,
+    cadeirão, carrinho de bebê, cercadinho, trocador, divã, chaise, futon, namoradeira,
+    guarda-louça, paneleiro, cabideiro, biombo, nicho, arquivo de aço, base de cama, box de cama,
+    porta de armário, piano`,
   en: `
     furniture, couch, armchair, chair, table, desk, bed, bed frame, mattress, wardrobe, cupboard,
     cabinet, dresser, bookshelf, bookcase, shelf, crib, stool, TV stand`,

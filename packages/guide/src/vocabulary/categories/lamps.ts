@@ -17,7 +17,13 @@ export const lamps = {
     lâmpada de bronzeamento, HQI, neon, xenon
 
     # Brands
-    Osram, Taschibra, Ourolux, Empalux, Sylvania, Avant, FLC, Kian, Brilia, Philips?`,
+    Osram, Taschibra, Ourolux, Empalux, Sylvania, Avant, FLC, Kian, Brilia, Philips?
+
+    # Other names
+    lâmpada de rosca, lâmpada de bastão, lâmpada palito, lâmpada caracol, lâmpada de abajur,
+    lâmpada de teto, lâmpada de garagem, lâmpada ultravioleta, lâmpada de réptil,
+    lâmpada de descarga, lâmpada de neon, tubo de lâmpada, tubo de neon, luz fluorescente,
+    luz econômica, luz branca, tubular`,
   en: `
     lamp, light bulb, lightbulb, bulb, light?, fluorescent, fluorescent tube, fluorescent lamp,
     tube light, light tube, CFL, energy-saving bulb, mercury lamp, mercury vapor lamp, sodium lamp`,

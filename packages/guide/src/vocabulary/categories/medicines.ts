@@ -49,7 +49,41 @@ export const medicines = {
     Valium, Gardenal, Ritalina, Venvanse, Prozac, Zoloft, Lexapro, Tramal, Glifage, Puran,
     Synthroid, Xarelto, Marevan, Aradois, Viagra, Cialis, Roacutan, Microvlar, Yasmin, Ciclo 21,
     Nebacetin, Bepantol, Hipoglós, Minancora, Gelol, Salonpas, Merthiolate, mercurocromo,
-    Biotônico, Centrum, Lavitan, Redoxon, Cebion, Addera, Strepsils, Benalet, Ozempic, Mounjaro`,
+    Biotônico, Centrum, Lavitan, Redoxon, Cebion, Addera, Strepsils, Benalet, Ozempic, Mounjaro
+
+    # Less common generic names
+    aceclofenaco, celecoxibe, cetorolaco, carisoprodol, orfenadrina, escopolamina, ampicilina,
+    claritromicina, clindamicina, doxiciclina, tetraciclina, levofloxacino, norfloxacino,
+    nitrofurantoína, sulfametoxazol, sulfadiazina, mupirocina, rifampicina, miconazol,
+    terbinafina, secnidazol, mebendazol, nitazoxanida, oseltamivir, olmesartana, ramipril,
+    metoprolol, bisoprolol, nifedipino, clortalidona, indapamida, metildopa, clonidina, digoxina,
+    amiodarona, rosuvastatina, ezetimiba, fenofibrato, rivaroxabana, heparina, glimepirida,
+    dapagliflozina, semaglutida, orlistate, alopurinol, colchicina, alendronato, metotrexato,
+    tamoxifeno, tansulosina, esomeprazol, loperamida, lactulose, bisacodil, dimenidrinato,
+    desloratadina, fexofenadina, dexclorfeniramina, hidroxizina, hidrocortisona, beclometasona,
+    montelucaste, carbocisteína, bromazepam, lorazepam, paroxetina, citalopram, duloxetina,
+    nortriptilina, trazodona, mirtazapina, olanzapina, aripiprazol, clorpromazina, lamotrigina,
+    fenitoína, levetiracetam, levodopa, donepezila, memantina, biperideno, levonorgestrel,
+    estradiol, progesterona, testosterona, oxicodona, metadona, fentanil, lidocaína, clorexidina,
+    timolol, diosmina
+
+    # Less common brands
+    Aerolin spray, Alenia, Seretide, Symbicort, Atrovent, Nasonex, Avamys, Naridrin, Decongex,
+    Desalex, Loratamed, Celestamine, Diprospan, Quadriderm, Trok, Candicort, Canesten, Vodol,
+    Nizoral, Zovirax, Hirudoid, Calminex, Biofenac, Flanax, Profenid, Toragesic, Lisador, Cefaliv,
+    Enxak, Sedalgina, Dorilax, Ponstan, Atroveran, Nisulid, Keflex, Flagyl, Tamiflu, Fluimucil,
+    Mucosolvan, Bisolvon, Melagrião, Vick Vaporub, Gaviscon, Mylanta, Pepsamar, Eparema, Xantinon,
+    Tamarine, Dulcolax, Enterogermina, Digesan, Selozok, Concor, Lasix, Crestor, Forxiga,
+    Jardiance, Diamicron, Euthyrox, Rybelsus, Daflon, Diane 35, Selene, Cerazette, Tegretol,
+    Depakote, Haldol, Seroquel, Stilnox, Dormonid, Lyrica, Systane, Lacrifilm, Moura Brasil,
+    Neutrofer, Noripurum, Citoneurin, Targifor
+
+    # Other things from the medicine box
+    anti-hipertensivo, anti-histamínico, antipsicótico, antiemético, broncodilatador,
+    contraceptivo, probiótico, colágeno, própolis, floral, iodo, purgante, tranquilizante,
+    fortificante, remédio líquido, remédio de gripe, remédio de tosse, remédio de dormir,
+    remédio de diabetes, solução oral, suspensão oral, flaconete, gel para dor,
+    óleo de fígado de bacalhau, óleo de copaíba, tubo de pomada, spray de asma`,
   en: `
     medicine, medication, meds, drugs, pills, prescription, capsule, syrup, cough syrup, ointment,
     eye drops, ear drops, nasal spray, inhaler, antibiotics, painkillers, antidepressants,

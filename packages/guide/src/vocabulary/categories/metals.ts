@@ -17,7 +17,15 @@ export const metals = {
     parafuso, porca, arruela, dobradiça, fechadura, cadeado, chave, corrente, mola, vergalhão,
     grade, portão, torneira, cano de ferro, telha de zinco, janela de alumínio, esquadria,
     ferragem, ferramenta, martelo, alicate, serrote, enxada, tesoura, clipe, grampo, bicicleta,
-    aro, roda, escada, varal, cabo de aço`,
+    aro, roda, escada, varal, cabo de aço
+
+    # Other things
+    lata de Nescau, lata de leite em pó, lata de ervilha, lata de biscoito, lata de energético,
+    tampa de lata, Skol?, Brahma?, Red Bull?, tacho, suporte, caneca de alumínio,
+    bateria de cozinha, concha, escumadeira, abridor, peixeira, facão, foice, machado,
+    chave de fenda, broca, maçaneta, trilho, calha, cantoneira, metalon, tela de arame,
+    carrinho de mão, haltere, anilha, moeda, medalha, alfinete, tachinha, escapamento, tonel,
+    chapa de aço`,
   en: `
     tin, tin can, can, soda can, beer can, food can, aluminium can, aluminum can, aluminium,
     aluminum, foil, steel, copper, scrap metal, pan, frying pan, pot, cutlery, knife, nails,

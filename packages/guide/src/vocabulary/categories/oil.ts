@@ -16,7 +16,12 @@ export const oil = {
     graxa de galinha, graxa de comida
 
     # Brands
-    Liza, Soya, Salada?, Mazola, Purilev, Sinhá, Gallo, Andorinha, Concórdia, Primor`,
+    Liza, Soya, Salada?, Mazola, Purilev, Sinhá, Gallo, Andorinha, Concórdia, Primor
+
+    # Other dishes
+    óleo de coxinha, óleo de frango, óleo de churros, óleo de acarajé, óleo de arroz,
+    óleo de abacate, óleo de uva, azeite extravirgem, gordura de churrasco, gordura de porco,
+    gordura de fritura, gordura hidrogenada, gordura da air fryer, nata, ghee`,
   en: `
     cooking oil, oil, oil and grease, frying oil, fryer oil, vegetable oil, olive oil,
     kitchen oil, soybean oil, sunflower oil, canola oil, coconut oil, palm oil, corn oil, grease,

@@ -7,7 +7,12 @@ export const paper = {
     fatura, panfleto, folheto, encarte, folder, santinho, cartaz, cartolina, catálogo,
     lista telefônica, agenda, calendário, bloco de notas, prova, xerox, cartão de visita, convite,
     saco de pão, saco de papel, sacola de papel, bula, bula de remédio, caixa de remédio vazia,
-    caixa vazia de remédio, manual`,
+    caixa vazia de remédio, manual
+
+    # Other paper
+    papel de ofício, papel de seda, papel crepom, papel pardo, papel de pão, resma, formulário,
+    recibo, contrato, diário, fichário, post-it, receita médica, correspondência, impresso,
+    pôster, trabalho escolar`,
   en: `
     paper, newspaper, magazine, office paper, shredded paper, paper bag, junk mail, flyer,
     leaflet, documents, wrapping paper`,
