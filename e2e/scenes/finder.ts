@@ -60,8 +60,6 @@ export const finderScenes: Scene[] = [
       openFirst(page).then(() => text(page, /^(Fonte|Source):/).scrollIntoViewIfNeeded()),
   },
   { name: "point-gone", path: "/points/gone" },
-  { name: "guide", path: "/guide" },
-  { name: "article", path: "/guide/batteries" },
   { name: "more", path: "/more" },
   { name: "credits", path: "/credits" },
 ];

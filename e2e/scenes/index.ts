@@ -1,3 +1,4 @@
 import { finderScenes } from "./finder";
+import { guideScenes } from "./guide";
 
-export const SCENES = [...finderScenes];
+export const SCENES = [...finderScenes, ...guideScenes];

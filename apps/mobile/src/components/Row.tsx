@@ -9,6 +9,8 @@ import { Touchable, type TouchableProps } from "./Touchable";
 
 type RowProps = TouchableProps & {
   title: string;
+  /** A second line, in the row's colour. */
+  tag?: string;
   detail?: string;
   icon?: IconName;
   tone?: Tone;
@@ -16,12 +18,17 @@ type RowProps = TouchableProps & {
   trailing?: ReactNode;
 };
 
-export function Row({ title, detail, icon, tone, trailing, ...props }: RowProps) {
+export function Row({ title, tag, detail, icon, tone, trailing, ...props }: RowProps) {
   const content = (
     <>
       {icon && <IconDisc name={icon} tone={tone} />}
       <View style={layout.fill}>
         <Text variant="labelLarge">{title}</Text>
+        {tag && (
+          <Text variant="labelMedium" tone={tone}>
+            {tag}
+          </Text>
+        )}
         {detail ? (
           <Text variant="bodySmall" tone="neutral">
             {detail}

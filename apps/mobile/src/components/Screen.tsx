@@ -80,9 +80,9 @@ const styles = StyleSheet.create({
     gap: 4,
     minHeight: 56,
     paddingLeft: 4,
-    paddingRight: 8,
+    paddingRight: 16,
   },
-  tabHeader: { paddingLeft: 16, paddingTop: 16, minHeight: 64 },
+  tabHeader: { paddingLeft: 16, paddingTop: 16, paddingBottom: 8, minHeight: 72 },
   content: { gap: 16, padding: 16, paddingTop: 8, paddingBottom: 24 },
   footer: {
     gap: 8,

@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 /** Arrangements that many components share. */
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
+  hidden: { display: "none" },
   shrink: { flexShrink: 1 },
   centred: { textAlign: "center" },
   row: { flexDirection: "row", alignItems: "center", gap: 8 },

@@ -6,7 +6,7 @@ import type { Bounds, MapPin } from "../lib/platform";
 import { dotted } from "../lib/wording";
 
 const TILE_SIZE = 256;
-const CLUSTER_RADIUS = 44;
+const CLUSTER_RADIUS = 38;
 /** Points that still overlap this close share a building, and are listed instead of zoomed to. */
 const MAX_ZOOM = 17;
 
@@ -21,7 +21,7 @@ export function useClusters(listings: Listing[], color: string, view: Bounds, wi
     const { south, west, north, east } = view;
     const zoom = Math.min(
       MAX_ZOOM,
-      Math.round(Math.log2((360 * width) / TILE_SIZE / (east - west))),
+      Math.floor(Math.log2((360 * width) / TILE_SIZE / (east - west))),
     );
     const slack = north - south;
     const clusters = new Map<string, Cluster>();

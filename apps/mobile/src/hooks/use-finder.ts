@@ -2,7 +2,7 @@ import type { CategoryContent, Point } from "@ondeixo/contract";
 import { isInsideCityOutline } from "@ondeixo/rules";
 import { useIsFocused } from "expo-router";
 import { useEffect, useMemo, useState } from "react";
-import { listPoints } from "../lib/listings";
+import { isFar, listPoints } from "../lib/listings";
 import { usePoints } from "./use-catalogue";
 import { useLocation } from "./use-location";
 import { useNow } from "./use-now";
@@ -41,6 +41,7 @@ export function useFinder(category: CategoryContent) {
     openOnly,
     setOpenOnly,
     withoutHours: openOnly ? all.filter(({ state }) => state.status === "unknown").length : 0,
+    far: all.length > 0 && all.every(isFar),
     locationOff: unavailable,
     outsideArea: !category.nationwide && origin !== undefined && !isInsideCityOutline(origin),
   };

@@ -27,6 +27,9 @@ export const pt = {
   emptyHint: "O guia mostra o que fazer enquanto isso.",
   readGuide: "Ler o guia",
   nearerClosed: "Os mais próximos estão fechados",
+  otherOptions: "Outras opções",
+  stillUsable: "Ainda dá para usar?",
+  nothingNear: "Não temos pontos a menos de 50 km",
 };
 
 export const en: typeof pt = {
@@ -58,4 +61,7 @@ export const en: typeof pt = {
   emptyHint: "The guide says what to do in the meantime.",
   readGuide: "Read the guide",
   nearerClosed: "The nearer ones are closed",
+  otherOptions: "What else you can do",
+  stillUsable: "Still usable?",
+  nothingNear: "We have no point within 50 km",
 };

@@ -4,8 +4,7 @@ export const pt = {
   shortcuts: "Não vai no lixo comum",
   empty: "Nenhuma categoria carregada. Puxe para tentar de novo.",
   emptyHint: "O Guia funciona mesmo sem internet.",
-  noMatch: "Não encontramos “{{query}}”",
-  noMatchHint: "Tente outro nome ou escolha a categoria abaixo.",
+  noMatch: "Ainda não conhecemos “{{query}}”. Tente outro nome ou escolha a categoria.",
   groups: {
     recyclable: "Recicláveis",
     donation: "Doação",
@@ -20,8 +19,7 @@ export const en: typeof pt = {
   shortcuts: "Keep these out of the bin",
   empty: "No categories loaded. Pull to retry.",
   emptyHint: "The Guide works even without a signal.",
-  noMatch: "We don't know “{{query}}”",
-  noMatchHint: "Try another name, or pick its category below.",
+  noMatch: "We don't know “{{query}}” yet. Try another name, or pick its category.",
   groups: {
     recyclable: "Recyclable",
     donation: "Donation",

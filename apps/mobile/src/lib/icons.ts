@@ -1,17 +1,25 @@
+import Apple from "lucide-react-native/icons/apple";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import Ban from "lucide-react-native/icons/ban";
+import BatteryCharging from "lucide-react-native/icons/battery-charging";
 import BatteryMedium from "lucide-react-native/icons/battery-medium";
+import BatteryWarning from "lucide-react-native/icons/battery-warning";
 import Bike from "lucide-react-native/icons/bike";
+import Bomb from "lucide-react-native/icons/bomb";
+import Bone from "lucide-react-native/icons/bone";
 import BookOpen from "lucide-react-native/icons/book-open";
 import BookOpenText from "lucide-react-native/icons/book-open-text";
 import BottleWine from "lucide-react-native/icons/bottle-wine";
 import BrickWall from "lucide-react-native/icons/brick-wall";
+import Bug from "lucide-react-native/icons/bug";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import Can from "lucide-react-native/icons/can";
+import Car from "lucide-react-native/icons/car";
 import Carton from "lucide-react-native/icons/carton";
 import Check from "lucide-react-native/icons/check";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
+import Cigarette from "lucide-react-native/icons/cigarette";
 import Circle from "lucide-react-native/icons/circle";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
@@ -21,23 +29,31 @@ import CloudOff from "lucide-react-native/icons/cloud-off";
 import Disc3 from "lucide-react-native/icons/disc-3";
 import Dot from "lucide-react-native/icons/dot";
 import Droplet from "lucide-react-native/icons/droplet";
+import Droplets from "lucide-react-native/icons/droplets";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import ExternalLink from "lucide-react-native/icons/external-link";
 import Flag from "lucide-react-native/icons/flag";
+import Flame from "lucide-react-native/icons/flame";
+import FlaskConical from "lucide-react-native/icons/flask-conical";
+import Fuel from "lucide-react-native/icons/fuel";
 import Glasses from "lucide-react-native/icons/glasses";
+import House from "lucide-react-native/icons/house";
 import Info from "lucide-react-native/icons/info";
 import Laptop from "lucide-react-native/icons/laptop";
 import Leaf from "lucide-react-native/icons/leaf";
 import Lightbulb from "lucide-react-native/icons/lightbulb";
+import LightbulbOff from "lucide-react-native/icons/lightbulb-off";
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import LocateOff from "lucide-react-native/icons/locate-off";
 import MapPin from "lucide-react-native/icons/map-pin";
 import MapPinOff from "lucide-react-native/icons/map-pin-off";
 import Milk from "lucide-react-native/icons/milk";
+import MirrorRound from "lucide-react-native/icons/mirror-round";
 import Navigation from "lucide-react-native/icons/navigation";
 import Newspaper from "lucide-react-native/icons/newspaper";
 import Package from "lucide-react-native/icons/package";
 import PaintBucket from "lucide-react-native/icons/paint-bucket";
+import PawPrint from "lucide-react-native/icons/paw-print";
 import Phone from "lucide-react-native/icons/phone";
 import Pill from "lucide-react-native/icons/pill";
 import Printer from "lucide-react-native/icons/printer";
@@ -48,11 +64,16 @@ import Search from "lucide-react-native/icons/search";
 import SearchX from "lucide-react-native/icons/search-x";
 import Shirt from "lucide-react-native/icons/shirt";
 import ShoppingBag from "lucide-react-native/icons/shopping-bag";
+import Siren from "lucide-react-native/icons/siren";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import Sofa from "lucide-react-native/icons/sofa";
+import SprayCan from "lucide-react-native/icons/spray-can";
 import Syringe from "lucide-react-native/icons/syringe";
+import Thermometer from "lucide-react-native/icons/thermometer";
 import ToyBrick from "lucide-react-native/icons/toy-brick";
+import Trash2 from "lucide-react-native/icons/trash-2";
 import TreeDeciduous from "lucide-react-native/icons/tree-deciduous";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import X from "lucide-react-native/icons/x";
 
 export const CATEGORY_ICONS = {
@@ -90,31 +111,52 @@ export const CATEGORY_ICONS = {
 
 export const ICONS = {
   ...CATEGORY_ICONS,
+  apple: Apple,
   "arrow-left": ArrowLeft,
   ban: Ban,
+  "battery-charging": BatteryCharging,
+  "battery-warning": BatteryWarning,
+  bomb: Bomb,
+  bone: Bone,
   "book-open-text": BookOpenText,
+  bug: Bug,
   "calendar-days": CalendarDays,
+  car: Car,
   check: Check,
   "chevron-down": ChevronDown,
   "chevron-right": ChevronRight,
+  cigarette: Cigarette,
   circle: Circle,
   "circle-alert": CircleAlert,
   "circle-check": CircleCheck,
   clock: Clock,
   "cloud-off": CloudOff,
   dot: Dot,
+  droplets: Droplets,
   ellipsis: Ellipsis,
   "external-link": ExternalLink,
+  flame: Flame,
+  "flask-conical": FlaskConical,
+  fuel: Fuel,
+  house: House,
   info: Info,
+  "lightbulb-off": LightbulbOff,
   "locate-fixed": LocateFixed,
   "locate-off": LocateOff,
   "map-pin": MapPin,
   "map-pin-off": MapPinOff,
+  "mirror-round": MirrorRound,
   navigation: Navigation,
+  "paw-print": PawPrint,
   phone: Phone,
   "refresh-cw": RefreshCw,
   search: Search,
   "search-x": SearchX,
+  siren: Siren,
+  "spray-can": SprayCan,
+  thermometer: Thermometer,
+  "trash-2": Trash2,
+  "triangle-alert": TriangleAlert,
   x: X,
 };
 

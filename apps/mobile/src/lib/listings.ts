@@ -63,7 +63,8 @@ export function firstView(points: readonly Position[], origin: Position | undefi
     .sort((a, b) => a.meters - b.meters);
   const [nearest] = sorted;
   if (nearest && nearest.meters > FAR_METERS) {
-    return boundsAround(sorted.filter((point) => metersBetween(nearest, point) <= FAR_METERS));
+    const city = sorted.filter((point) => metersBetween(nearest, point) <= FAR_METERS);
+    return boundsAround(city, CITY_WIDTH_METERS);
   }
   return boundsAround([
     origin,

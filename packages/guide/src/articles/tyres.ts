@@ -20,7 +20,7 @@ Se forem muitos ou muito grandes, pergunte antes no ponto.
 
 ## Não vai aqui
 
-- **[Bateria de carro ou moto](/advice/car-battery):** devolva a quem vende. Veja [Pilhas e baterias](/guide/batteries).
+- **[Bateria de carro ou moto](/advice/car-battery):** devolva a quem vende.
 - **[Óleo de motor](/advice/engine-oil):** devolva a quem vende lubrificante.
 
 > **Nunca**
@@ -54,7 +54,7 @@ If you have many, or very large ones, ask the point first.
 
 ## Does not go here
 
-- **[Car and motorcycle batteries](/advice/car-battery):** return them to a seller. See [Batteries](/guide/batteries).
+- **[Car and motorcycle batteries](/advice/car-battery):** return them to a seller.
 - **[Engine oil](/advice/engine-oil):** return it to a lubricant seller.
 
 > **Never**

@@ -19,7 +19,7 @@ export const needleStick: Emergency = {
 };
 
 export const other: Emergency = {
-  title: { pt: "Outro acidente", en: "Any other accident" },
+  title: { pt: "Qualquer acidente", en: "Any accident" },
   steps: {
     pt: [
       "Alguém se feriu, se intoxicou ou está passando mal: ligue 192.",

@@ -1,21 +1,14 @@
-import { useState } from "react";
-import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
-import { CategoryGrid } from "../../components/home/CategoryGrid";
+import { ScrollView, View } from "react-native";
 import { HeroStatusBar } from "../../components/home/HeroStatusBar";
-import { HomeHero } from "../../components/home/HomeHero";
-import { SearchResults } from "../../components/home/SearchResults";
+import { HomeSearch } from "../../components/home/HomeSearch";
 import { layout } from "../../components/layout";
-import { SearchBox } from "../../components/SearchBox";
 import { useCategoriesQuery } from "../../hooks/use-catalogue";
 import { useFinderPreload } from "../../hooks/use-finder-preload";
 import { usePullToRefresh } from "../../hooks/use-pull-to-refresh";
 import { useAppTheme } from "../../lib/theme";
 
 export default function HomeRoute() {
-  const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const [query, setQuery] = useState("");
   const refreshControl = usePullToRefresh(useCategoriesQuery().refetch);
   useFinderPreload();
 
@@ -27,15 +20,8 @@ export default function HomeRoute() {
         automaticallyAdjustKeyboardInsets
         refreshControl={refreshControl}
       >
-        <HomeHero>
-          <SearchBox label={t("home.search")} value={query} onChangeText={setQuery} />
-        </HomeHero>
-        <View style={styles.content}>
-          {query.trim() ? <SearchResults query={query} /> : <CategoryGrid />}
-        </View>
+        <HomeSearch />
       </ScrollView>
     </View>
   );
 }
-
-const styles = StyleSheet.create({ content: { gap: 16, padding: 16 } });

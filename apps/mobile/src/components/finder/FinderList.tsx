@@ -1,4 +1,4 @@
-import { useEffect, useRef } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -10,7 +10,9 @@ import { PointCard } from "../point/PointCard";
 import { Text } from "../Text";
 import { FinderNotices } from "./FinderNotices";
 import { GuidanceStrip } from "./GuidanceStrip";
+import { LookAlikes } from "./LookAlikes";
 import { NoPoints } from "./NoPoints";
+import { OtherOptions } from "./OtherOptions";
 
 const SCREENFUL = 4;
 
@@ -19,6 +21,9 @@ export function FinderList({ finder }: { finder: Finder }) {
   const { category, listings, query, focused } = finder;
   const refreshControl = usePullToRefresh(query.refetch);
   const list = useRef<FlatList>(null);
+  // The footer is Markdown, and would slow the first paint of a list whose end is out of sight.
+  const [endReachedIn, setEndReachedIn] = useState<string>();
+  const atEnd = listings.length <= SCREENFUL || endReachedIn === category.id;
 
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [category.id]);
 
@@ -32,6 +37,11 @@ export function FinderList({ finder }: { finder: Finder }) {
       maxToRenderPerBatch={SCREENFUL}
       windowSize={focused ? 7 : 1}
       ListHeaderComponent={<ListHeader finder={finder} />}
+      ListFooterComponent={
+        atEnd && !optionsComeFirst(finder) ? <OtherOptions category={category} /> : null
+      }
+      onEndReached={() => setEndReachedIn(category.id)}
+      onEndReachedThreshold={2}
       ListEmptyComponent={<NoPoints finder={finder} />}
       refreshControl={refreshControl}
       contentContainerStyle={[styles.content, { paddingBottom: bottom + 24 }]}
@@ -39,13 +49,19 @@ export function FinderList({ finder }: { finder: Finder }) {
   );
 }
 
+/** Most points for furniture and appliances are disposal, so a donor reads that before the list. */
+const optionsComeFirst = ({ far, category }: Finder) =>
+  far || category.id === "furniture" || category.id === "appliances";
+
 function ListHeader({ finder }: { finder: Finder }) {
   const { t } = useTranslation();
   const count = finder.listings.length;
   return (
     <View style={layout.stack}>
       <FinderNotices finder={finder} />
+      {optionsComeFirst(finder) && <OtherOptions category={finder.category} far={finder.far} />}
       <GuidanceStrip category={finder.category} />
+      <LookAlikes categoryId={finder.category.id} />
       {count > 0 && (
         <Text variant="labelMedium" tone="neutral" style={styles.count}>
           {dotted(

@@ -12,7 +12,9 @@ import { PointsMap } from "../map/PointsMap";
 import { PointCard } from "../point/PointCard";
 import { FinderNotices } from "./FinderNotices";
 import { GuidanceStrip } from "./GuidanceStrip";
+import { LookAlikes } from "./LookAlikes";
 import { NoPoints } from "./NoPoints";
+import { OtherOptions } from "./OtherOptions";
 
 /** The map lies behind the whole screen. The space between the controls and the foot shows it. */
 export function FinderMap({ finder }: { finder: Finder }) {
@@ -71,7 +73,9 @@ export function FinderMap({ finder }: { finder: Finder }) {
         onLayout={measureFoot}
       >
         <FinderNotices finder={finder} />
+        {finder.far && <OtherOptions category={category} far />}
         <GuidanceStrip category={category} />
+        <LookAlikes categoryId={category.id} />
         <Suggestion finder={finder} />
       </ScrollView>
     </>

@@ -1,9 +1,11 @@
 import type { CategoryContent } from "@ondeixo/contract";
+import { LIKELIEST_EMERGENCY } from "@ondeixo/guide";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useCategoryText } from "../../hooks/use-language";
 import { iconOf } from "../../lib/icons";
 import { Button } from "../Button";
+import { EmergencyButton } from "../emergency/EmergencyButton";
 import { MessageCard } from "../MessageCard";
 import { Screen } from "../Screen";
 import { ArticleHeader } from "./ArticleHeader";
@@ -17,6 +19,9 @@ export function CategoryArticle({ category }: { category: CategoryContent }) {
   return (
     <Screen
       title={t("guide.title")}
+      action={
+        category.group === "hazardous" && <EmergencyButton id={LIKELIEST_EMERGENCY[category.id]} />
+      }
       footer={<Button icon="map-pin" label={t("guide.seePoints")} onPress={seePoints} />}
     >
       <ArticleHeader icon={iconOf(category)} tone={category.group} title={name} summary={tip} />

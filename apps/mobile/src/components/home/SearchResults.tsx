@@ -1,38 +1,39 @@
-import { fold } from "@ondeixo/rules";
-import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { useCategories } from "../../hooks/use-catalogue";
+import { View } from "react-native";
+import { useItemSearch } from "../../hooks/use-item-search";
 import { RowsCard } from "../Card";
-import { CategoryRow } from "../category/CategoryRow";
-import { MessageCard } from "../MessageCard";
+import { EmergencyCard } from "../emergency/EmergencyCard";
+import { layout } from "../layout";
+import { Notice } from "../Notice";
 import { CategoryGrid } from "./CategoryGrid";
+import { FindingRow } from "./FindingRow";
 
+const SHORTEST_QUERY = 2;
+
+/** The answers to a query, or the categories when there are none. */
 export function SearchResults({ query }: { query: string }) {
   const { t } = useTranslation();
-  const found = useCategories().filter(({ name_pt, name_en }) =>
-    fold(`${name_pt} ${name_en}`).includes(fold(query)),
-  );
-  if (found.length === 0) {
-    return (
-      <>
-        <MessageCard
-          icon="search-x"
-          title={t("home.noMatch", { query })}
-          hint={t("home.noMatchHint")}
-        />
-        <CategoryGrid />
-      </>
-    );
-  }
+  const asked = query.length >= SHORTEST_QUERY;
+  const { emergency, findings } = useItemSearch(asked ? query : "");
+  const answered = emergency !== undefined || findings.length > 0;
+
   return (
-    <RowsCard>
-      {found.map((category) => (
-        <CategoryRow
-          key={category.id}
-          category={category}
-          onPress={() => router.push(`/categories/${category.id}`)}
-        />
-      ))}
-    </RowsCard>
+    <>
+      {emergency && <EmergencyCard id={emergency} />}
+      {findings.length > 0 && (
+        <RowsCard testID="findings">
+          {findings.map((finding, index) => (
+            <FindingRow key={index} best={index === 0} {...finding} />
+          ))}
+        </RowsCard>
+      )}
+      {asked && !answered && (
+        <Notice icon="search-x" tone="neutral" text={t("home.noMatch", { query })} />
+      )}
+      {/* Hidden rather than removed: building the grid again would hold up a keystroke. */}
+      <View style={answered ? layout.hidden : layout.loose}>
+        <CategoryGrid />
+      </View>
+    </>
   );
 }
