@@ -44,6 +44,7 @@ export type EmergencyId =
   | "battery-fire"
   | "chemical-splash"
   | "mercury-spill"
+  | "lamp-break"
   | "oil-fire"
   | "needle-stick"
   | "gas-leak"

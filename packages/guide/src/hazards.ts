@@ -33,5 +33,6 @@ export const LIKELIEST_EMERGENCY: Partial<Record<string, EmergencyId>> = {
   phones: "battery-fire",
   electronics: "battery-fire",
   batteries: "swallowed-battery",
+  lamps: "lamp-break",
   medicines: "poisoning",
 };

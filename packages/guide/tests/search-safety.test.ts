@@ -47,6 +47,9 @@ test.each([
   ["me furei com agulha", "needle-stick"],
   ["butijão vazando", "gas-leak"],
   ["bebê engoliu alguma coisa", "other"],
+  ["a fluorescente acabou de quebrar", "lamp-break"],
+  ["minina inguliu bateria", "swallowed-battery"],
+  ["my dog ate a battery", "swallowed-battery"],
 ])("%s is the %s emergency", (query, id) => {
   expect(search(query)[0]).toEqual({ kind: "emergency", id });
 });
@@ -71,4 +74,14 @@ test("no lamp leads to glass", () => {
   const lamps = VOCABULARY.filter(({ destination }) => destination.includes("lamp"));
   const queries = lamps.flatMap(({ term }) => [`vidro de ${term}`, `${term} de vidro`]);
   expect(queries.filter((query) => idsFor(query).includes("glass"))).toEqual([]);
+});
+
+test.each([
+  ["tubo de alumínio com pomada", "medicines"],
+  ["guardar pilhas até a coleta", "batteries"],
+  ["pilha do termômetro digital", "batteries"],
+  ["meio galão de tinta", "paint"],
+  ["remdio", "medicines"],
+])("%s is answered for its hazard, %s", (query, id) => {
+  expect(search(query)[0].id).toBe(id);
 });

@@ -10,6 +10,7 @@ export function parsePhone(text: string): string | null {
 }
 
 export function formatPhone(digits: string): string {
+  if (digits.length < 10) return digits;
   if (digits.startsWith("0800")) return `0800 ${digits.slice(4, 7)} ${digits.slice(7)}`;
   return `(${digits.slice(0, 2)}) ${digits.slice(2, -4)}-${digits.slice(-4)}`;
 }

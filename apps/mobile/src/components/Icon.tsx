@@ -1,14 +1,15 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { ICONS, type IconName } from "../lib/icons";
 import { useAppTheme, type Tone } from "../lib/theme";
 
 type IconProps = { name: IconName; size?: number; tone?: Tone; color?: string };
 
-export function Icon({ name, size = 20, tone = "neutral", color }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 20, tone = "neutral", color }: IconProps) {
   const { tones } = useAppTheme();
   const Drawing = ICONS[name];
   return <Drawing aria-hidden size={size} color={color ?? tones[tone].ink} style={styles.icon} />;
-}
+});
 
 /** An icon on a tinted disc. `raised` is for a disc that stands on that same tint. */
 export function IconDisc({

@@ -6,7 +6,7 @@ export const brokenLamp: Advice = {
     pt: "Abra a janela, tire todos do cômodo e espere 15 minutos antes de limpar",
     en: "Open a window, clear the room and wait 15 minutes before cleaning up",
   },
-  emergency: "other",
+  emergency: "lamp-break",
   body: {
     pt: `## O que fazer
 

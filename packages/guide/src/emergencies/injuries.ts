@@ -18,6 +18,27 @@ export const needleStick: Emergency = {
   phones: [AMBULANCE, FIRE_BRIGADE],
 };
 
+export const lampBreak: Emergency = {
+  title: { pt: "Uma fluorescente quebrou", en: "A fluorescent lamp has broken" },
+  steps: {
+    pt: [
+      "Se alguém se feriu ou está passando mal, ligue 192.",
+      "Tire pessoas e animais do cômodo, abra a janela e desligue o ar-condicionado.",
+      "Espere 15 minutos. Com uma lâmpada só, a exposição é pequena.",
+      "Recolha de luvas, com papelão e fita, sem aspirador nem vassoura. Crianças e gestantes não limpam.",
+      "Feche tudo em um pote de vidro, deixe do lado de fora e lave as mãos.",
+    ],
+    en: [
+      "If anyone is hurt or feels ill, call 192.",
+      "Get people and pets out of the room, open a window and turn off the air conditioning.",
+      "Wait 15 minutes. One lamp is a small exposure.",
+      "Pick it up in gloves, with card and tape: no vacuum or broom. Children and pregnant women do not clean.",
+      "Seal it all in a glass jar, keep that outdoors and wash your hands.",
+    ],
+  },
+  phones: [AMBULANCE, FIRE_BRIGADE, ...POISON_CENTRE_LINES],
+};
+
 export const other: Emergency = {
   title: { pt: "Qualquer acidente", en: "Any accident" },
   steps: {

@@ -54,11 +54,22 @@ export function createSpeller(known: string[]) {
     return earliest(longer) ?? (word.length > MIN_FOR_ONE_SLIP ? earliest(found) : undefined);
   }
 
+  /** A dropped letter can change how the rest sounds, so this goes by the spelling. */
+  function withLetterRestored(word: string): string | undefined {
+    if (word.length <= MIN_FOR_ONE_SLIP) return undefined;
+    const dropsTo = (known: string) =>
+      known.length === word.length + 1 &&
+      known[0] === word[0] &&
+      [...known].some((_, at) => known.slice(0, at) + known.slice(at + 1) === word);
+    return words.find((known) => dropsTo(known.word))?.word;
+  }
+
   /** A less certain reading: a letter or two wrong, or a word shaped like a drug's name. */
   function guess(word: string): string | undefined {
     const { length } = soundOf(word);
     return (
       (length >= MIN_FOR_ONE_SLIP && !/\d/.test(word) ? near(word, 1) : undefined) ??
+      withLetterRestored(word) ??
       WORD_SHAPES.find(([shape]) => shape.test(word))?.[1] ??
       (length >= MIN_FOR_TWO_SLIPS ? near(word, 2) : undefined)
     );

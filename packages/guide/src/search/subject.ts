@@ -24,7 +24,8 @@ function contentsOf(head: Mention, others: Mention[], stems: string[]): Mention 
     );
   }
   if (!grammar.PACKAGING.has(head.entry.destination)) return undefined;
-  if (!words.some((word) => grammar.CONTAINERS.has(word))) return undefined;
+  const holdsSomething = others.some(({ start }) => stems[start - 1] === "com");
+  if (!holdsSomething && !words.some((word) => grammar.CONTAINERS.has(word))) return undefined;
   const isBag = words.some((word) => grammar.BAGS.has(word));
   return (
     others.find(({ entry }) => grammar.DECIDING_CONTENTS.has(entry.destination)) ??

@@ -18,11 +18,16 @@ export const SWALLOWED = `
   não engoliu, engoliu, engoli, engoliram, engolido, engolindo, engolir, engole, ingeriu, ingeri,
   ingerido, ingestão, engasgou, engasgado, engasgando, entalou, entalado, swallowed, swallow,
   swallowing, ingested, choking, choked`;
+// Without its accent, the Portuguese "até" is the English "ate", so that needs its subject.
+const ATE = `
+  I ate, he ate, she ate, just ate, child ate, kid ate, baby ate, toddler ate, son ate, old ate,
+  daughter ate, boy ate, girl ate, dog ate, puppy ate, cat ate, accidentally ate, ate battery,
+  ate button, ate pill, ate poison`;
 export const TASTED = `
   bebeu, bebi, beberam, comeu, comi, comeram, comendo, bebendo, ter comido, ter bebido, mastigou,
   mastigando, mordeu, mordendo, lambeu, lambendo, chupou, chupando, provou, gole, inalou, inalei,
-  respirou, respirei, cheirou, cheirei, aspirou, drank, drunk, ate, eaten, chewed, chewing,
-  licked, sucked, inhaled, breathed`;
+  respirou, respirei, cheirou, cheirei, aspirou, drank, drunk, eaten, chewed, chewing, licked,
+  sucked, inhaled, breathed, ${ATE}`;
 export const TOOK = "tomou, tomei, tomaram, ter tomado, dei, took, taken, gave";
 export const TOO_MUCH = `
   demais, muito, muita, vários, várias, monte, ruma, todo, toda, tudo, inteiro, inteira, errado,
@@ -51,8 +56,8 @@ export const INSERTED =
   "enfiou, meteu, botou, colocou, pôs, socou, preso, presa, entrou, stuck, put, pushed";
 export const EYE = "olho, zói, vista, eye";
 export const BODY = `
-  ${EYE}, pele, mão, dedo, braço, perna, pé, rosto, cara, boca, corpo, barriga, em mim, skin,
-  hand, finger, thumb, arm, leg, foot, face, myself, on me`;
+  ${EYE}, pele, mão, dedo, braço, perna, pé, rosto, cara, boca, corpo, barriga, em mim,
+  cima de mim, skin, hand, finger, thumb, arm, leg, foot, face, myself, on me`;
 export const ON_BODY = `
   ${EYE}, na pele, na mão, no dedo, no braço, na perna, no pé, no rosto, na cara, no corpo,
   em mim, skin, on hand, on arm, on leg, on face, in face, on me`;
@@ -83,3 +88,4 @@ export const HURT = `
   socorro, emergência, acidente, SAMU, bombeiros, ambulância, CIATox, me cortei, se cortou,
   me furei, se furou, machuquei, machucou, levei choque, levou choque, tomei choque, tomou choque,
   choque elétrico, emergency, accident, ambulance, injured, electric shock`;
+export const JUST_NOW = "agorinha, acabou de, acabei de, quebrou agora, estourou agora, just";

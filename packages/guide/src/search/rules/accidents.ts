@@ -82,10 +82,14 @@ export const ACCIDENT_RULES: Rule<EmergencyId>[] = [
   { when: [cue.CELL, `${cue.EYE}, ${cue.BURNED}`], answer: "chemical-splash" },
   { when: [`${PACK}, @phones`, "estourou, pocou, burst, blew up"], answer: "battery-fire" },
   { when: [cue.DEVICE, cue.OVERHEATING], answer: "battery-fire" },
+  {
+    when: [LAMP, BROKEN, `${cue.DEPENDANT}, ${cue.BODY}, ${cue.JUST_NOW}, grávida, pregnant`],
+    unless: cue.EYE,
+    answer: "lamp-break",
+  },
 
   { when: [`${cue.SWALLOWED}, ${cue.UNWELL}`], answer: "other" },
   { when: [cue.ON_BODY, cue.SPLASHED], unless: REMEDY, answer: "other" },
-  { when: [LAMP, BROKEN, `${cue.DEPENDANT}, grávida, pregnant`], answer: "other" },
   { when: [cue.INSERTED, cue.ORIFICE], answer: "other" },
   {
     when: [cue.DEPENDANT, cue.TASTED],

@@ -25,6 +25,8 @@ export const FILLER = `
   vômito enjoo dor febre gripe tosse cabeça pressão coração estômago diarreia alergia doente médico
   quebrar queimar comer beber tomar toma tomo tomava lavar abrir aberto fechado embalar separar
   mãe mainha pai avó vó vovó tia tio irmão irmã marido esposa mulher homem vizinho vizinha amigo macho
+  arre égua oxe oxente vixe eita valha armaria diacho marminino rapaz cabra quanta tanta tanto
+  quatro cinco seis sete oito nove onze doze quinze trinta cem dúzia metade Botafogo Flamengo
   where what how who which when i we you it is are was be have has had does should could want need to
   go goes put take throw away out dispose disposal get rid recycle recycling donate drop off bring
   near nearby this that these there old used dead empty full expired unused leftover left over broken

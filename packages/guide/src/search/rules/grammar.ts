@@ -14,7 +14,8 @@ export const BAGS = words("saco, sacola, saca, bag");
 export const CONTAINERS = words(`
   saco, sacola, caixa, caixinha, garrafa, garrafinha, garrafao, pet, pote, vidro, frasco, lata,
   latinha, latao, balde, galao, bombona, embalagem, pacote, vasilha, vasilhame, panela, frigideira,
-  bag, box, bottle, jar, can, tin, tub, bucket, container, packaging`);
+  bisnaga, tubo, tambor, copo, recipiente, bag, box, bottle, jar, can, tin, tub, tube, bucket,
+  container, packaging`);
 
 /** Where an empty container goes, which depends on what it is made of. */
 export const PACKAGING = destinations(

@@ -28,6 +28,9 @@ export const REWRITES: Rewrite[] = [
   [/\bolho (?=(de |do )?(cozinha|fritura|soja|motor|carro|moto|usado)\b)/g, "oleo "],
   [/\bpeg(ou?|and?o) f[ogu]{1,4}\b/g, "fogo"],
   [/\bnao para de\b/g, ""],
+  [/\bde primeiros socorros\b/g, ""],
+  [/\bmei[ao] (?=(lata|garrafa|caixa|cartela|duzia|sacola|saco|vidro|litro|balde|galao)\b)/g, ""],
+  [/\bvideo (?=cassete|game)/g, "video"],
   [/\b(se|como|quem|que) chama\b/g, ""],
   [/\bcan (i|we|you|it|this)\b/g, ""],
   [/\b(cr|lr|sr) (\d+)/g, "$1$2"],
@@ -68,7 +71,10 @@ export const SOUNDS: Rewrite[] = [
   [/l(?![aeioul])|w/g, "u"],
   [/ou|u$/g, "o"],
   [/ei/g, "e"],
-  [/^i(?=[ns])/, "e"],
+  // In Ceará an unstressed "e" or "o" closes: "minino", "inguliu", "cumeu".
+  [/e(?=.*[aeiou].*[aeiou])/g, "i"],
+  [/o(?=.*[aeiou].*[aeiou])/g, "u"],
+  [/^e(?=[ns])/, "i"],
   [/(\D)\1/g, "$1"],
 ];
 
@@ -84,7 +90,9 @@ export const WORD_SHAPES: Rewrite[] = [
   [/..(glutida|gliptina|flozina|[ai]zina|amina|amida|caina|xabana|triptana|gestrel)$/, "remedio"],
   [/^(\d*(mg|mcg)|cloridrato|maleato)$/, "remedio"],
   [/^(cr|lr|sr)\d{2,4}[a-z]*$/, "pilha"],
+  [/^p(ih|lh|il)as?$/, "pilha"],
   [/^cef[aetu]\w{4,}$/, "remedio"],
   [/^tn\d{3,4}$/, "toner"],
-  [/^iphone\d+$/, "iphone"],
+  [/^a?i(ph|f)one?\d*$/, "iphone"],
+  [/^cartu[cxs]\w{1,3}$/, "cartucho"],
 ];

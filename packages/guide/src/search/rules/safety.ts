@@ -17,9 +17,14 @@ const OVERRIDING: AdviceId[] = [
 
 /** The first rule that applies takes the place of the phrase's subject. */
 export const SAFETY_RULES: Rule<Destination>[] = [
-  { when: [cue.OIL, `${cue.VEHICLE}, ${cue.MACHINERY}`], answer: "engine-oil" },
+  {
+    when: [cue.OIL, `${cue.VEHICLE}, ${cue.MACHINERY}`],
+    unless: "laxante, laxative",
+    answer: "engine-oil",
+  },
   // "Óleo queimado" is what mechanics call used engine oil.
   { when: ["óleo queimado, óleo preto"], unless: cue.KITCHEN, answer: "engine-oil" },
+  { when: ["óleo mineral", "laxante, laxative"], answer: "medicines" },
   ...OVERRIDING.map((id) => ({ when: [`@${id}`], answer: id })),
   { when: ["caneta, pen, aplicador", "@medicines, emagrecer, diabetes"], answer: "needles" },
   { when: [cue.REMEDY, cue.PEST], unless: "picada, alergia, bite", answer: "pesticide" },
@@ -42,7 +47,7 @@ export const SAFETY_RULES: Rule<Destination>[] = [
 
   {
     when: ["termômetro, thermometer", cue.POWERED],
-    unless: "mercúrio, mercury",
+    unless: "mercúrio, mercury, =batteries",
     answer: "electronics",
   },
   {

@@ -13,6 +13,7 @@ export const electronics = {
     placa de rede, placa de som, placa de TV, placa solar, painel solar, processador, memória RAM,
     pente de memória, HD, HD externo, disco rígido, SSD, pen drive, pendrive, cartão de memória,
     cartão SD, fonte, cooler, circuito, capacitor, resistor, transformador, reator,
+    máquina de fumaça,
     reator de lâmpada, disquete, CD, DVD, fita cassete, fita VHS, fita de vídeo, tubo de imagem,
     tubo de TV, motor elétrico
 

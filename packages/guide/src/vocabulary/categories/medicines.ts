@@ -10,7 +10,8 @@ export const medicines = {
     creme vaginal, creme dermatológico, spray nasal, spray de garganta, soro, soro fisiológico,
     bombinha de asma, bombinha, inalador, ampola, cartela, cartela de comprimido,
     cartela de remédio, blister, bisnaga de pomada, frasco de remédio, vidro de remédio,
-    vidro de xarope, caixa de remédio, adesivo de nicotina, emplastro, efervescente, vacina
+    vidro de xarope, caixa de remédio, adesivo de nicotina, emplastro, efervescente, vacina,
+    solução nasal, solução oftálmica
 
     # What they are for
     antibiótico, analgésico, anti-inflamatório, antiinflamatório, antialérgico, antitérmico,

@@ -21,7 +21,7 @@ export const metals = {
 
     # Other things
     lata de Nescau, lata de leite em pó, lata de ervilha, lata de biscoito, lata de energético,
-    tampa de lata, Skol?, Brahma?, Red Bull?, tacho, suporte, caneca de alumínio,
+    tampa de lata, Skol?, Brahma?, Red Bull?, tacho, suporte, caneca de alumínio, caneco,
     bateria de cozinha, concha, escumadeira, abridor, peixeira, facão, foice, machado,
     chave de fenda, broca, maçaneta, trilho, calha, cantoneira, metalon, tela de arame,
     carrinho de mão, haltere, anilha, moeda, medalha, alfinete, tachinha, escapamento, tonel,
