@@ -81,6 +81,7 @@ test.each([
   ["guardar pilhas até a coleta", "batteries"],
   ["pilha do termômetro digital", "batteries"],
   ["meio galão de tinta", "paint"],
+  ["cerular", "phones"],
   ["remdio", "medicines"],
 ])("%s is answered for its hazard, %s", (query, id) => {
   expect(search(query)[0].id).toBe(id);

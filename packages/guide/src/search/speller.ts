@@ -11,6 +11,9 @@ function soundOf(word: string): string {
   return SOUNDS.reduce((sound, rule) => sound.replace(...rule), word);
 }
 
+/** In Ceará an unstressed "e" or "o" closes: "minino", "inguliu", "cumeu". */
+const withClosedVowels = (sound: string) => sound.replace(/e/g, "i").replace(/o/g, "u");
+
 function swapsOf(word: string): string[] {
   return Array.from(
     word.slice(1),
@@ -31,6 +34,7 @@ export function createSpeller(known: string[]) {
   }));
   const stems = new Set(words.map(({ word }) => stem(word)));
   const findBySound = createTextIndex(words, ({ sound }) => sound);
+  const byClosedSound = new Map(words.map(({ word, sound }) => [withClosedVowels(sound), word]));
   const knows = (word: string) => stems.has(stem(word));
   const earliest = (found: typeof words) => found.sort((a, b) => a.order - b.order)[0]?.word;
 
@@ -68,6 +72,9 @@ export function createSpeller(known: string[]) {
   function guess(word: string): string | undefined {
     const { length } = soundOf(word);
     return (
+      (length >= MIN_FOR_ONE_SLIP
+        ? byClosedSound.get(withClosedVowels(soundOf(word)))
+        : undefined) ??
       (length >= MIN_FOR_ONE_SLIP && !/\d/.test(word) ? near(word, 1) : undefined) ??
       withLetterRestored(word) ??
       WORD_SHAPES.find(([shape]) => shape.test(word))?.[1] ??

@@ -71,10 +71,7 @@ export const SOUNDS: Rewrite[] = [
   [/l(?![aeioul])|w/g, "u"],
   [/ou|u$/g, "o"],
   [/ei/g, "e"],
-  // In Ceará an unstressed "e" or "o" closes: "minino", "inguliu", "cumeu".
-  [/e(?=.*[aeiou].*[aeiou])/g, "i"],
-  [/o(?=.*[aeiou].*[aeiou])/g, "u"],
-  [/^e(?=[ns])/, "i"],
+  [/^i(?=[ns])/, "e"],
   [/(\D)\1/g, "$1"],
 ];
 
