@@ -2,13 +2,15 @@ import { importPoints } from "@ondeixo/backend/catalogue/import/import-points";
 import { formatReport } from "@ondeixo/backend/catalogue/import/report";
 import { loadAtlas } from "@ondeixo/backend/geo/atlas";
 import { listen } from "@ondeixo/backend/http/listen";
+import { CATALOGUE_FILE } from "@ondeixo/backend/paths";
 import { onShutdown, runProgram } from "@ondeixo/backend/program";
+import { readMapFolder } from "@ondeixo/backend/settings";
 import { once } from "node:events";
 import { networkInterfaces } from "node:os";
 import { pino } from "pino";
 import { createDevApi } from "./api";
 import { openDevDatabase } from "./database";
-import { fromRoot, spawnExpo } from "./expo";
+import { spawnExpo } from "./expo";
 import { freePort } from "./ports";
 
 await runProgram(async () => {
@@ -18,8 +20,12 @@ await runProgram(async () => {
   const apiUrl = `http://${forPhone ? addressOnNetwork() : "127.0.0.1"}:${ports.api}`;
 
   const { db, printableUrl } = await openDevDatabase(DEV_DATABASE || "ondeixo_dev");
-  const services = { db, atlas: await loadAtlas(), logger: pino({ level: LOG_LEVEL || "warn" }) };
-  const catalogue = await importPoints(services, fromRoot("apps/backend/data/catalogue.csv"), {
+  const services = {
+    db,
+    atlas: await loadAtlas(readMapFolder(process.env)),
+    logger: pino({ level: LOG_LEVEL || "warn" }),
+  };
+  const catalogue = await importPoints(services, CATALOGUE_FILE, {
     skipInvalid: true,
   });
   const api = await listen(createDevApi(services, ports.app, BASEMAP_FILE), {
@@ -50,6 +56,7 @@ Ondeixo is running. Ctrl-C stops it.
 
   App        ${forPhone ? "open the development build on a phone on this network" : `http://localhost:${ports.app}`}
   API        ${apiUrl}/docs
+  Map data   ${services.atlas.level}
   Database   ${printableUrl}
   Catalogue  ${formatReport(catalogue).split("\n").at(-1)}
 `);

@@ -50,6 +50,7 @@ export const finderScenes: Scene[] = [
       await page.context().setOffline(true);
     },
   },
+  { name: "origin", path: "/origin", steps: (page) => page.getByRole("searchbox").fill("santos") },
   { name: "point", path: "/categories/electronics", time, steps: openFirst },
   { name: "point-holiday", path: "/categories/tyres", time: "2027-03-25T10:00", steps: openFirst },
   {

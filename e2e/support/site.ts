@@ -3,7 +3,7 @@ import { importPoints } from "@ondeixo/backend/catalogue/import/import-points";
 import { listen } from "@ondeixo/backend/http/listen";
 import type { Services } from "@ondeixo/backend/services";
 import { createTestBackend } from "@ondeixo/backend/testing/backend";
-import { CATALOGUE_FILE } from "@ondeixo/backend/testing/programs";
+import { CATALOGUE_FILE } from "@ondeixo/backend/paths";
 import { Hono } from "hono";
 import { launchChromium } from "../../dev/chromium";
 import { fromRoot } from "../../dev/server/expo";

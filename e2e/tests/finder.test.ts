@@ -2,16 +2,14 @@ import { PAULISTA } from "@ondeixo/backend/testing/backend";
 import { FORTALEZA_CENTRE } from "@ondeixo/rules";
 import { beforeEach, expect, test } from "vitest";
 import { ALDEOTA } from "../support/phone";
-import { button, choice, pointCards, tab, text, toggle } from "../support/screen";
-import { expectCount, expectText, siteForTests } from "./setup";
+import { button, choice, tab, text, toggle } from "../support/screen";
+import { expectCount, expectText, listedNames, siteForTests } from "./setup";
 
 const site = await siteForTests({ catalogue: false });
 const { db, addPoint } = site.backend;
 beforeEach(() => db.deleteFrom("points").execute());
 
 const on = (weekdays, opens, closes) => weekdays.map((weekday) => ({ weekday, opens, closes }));
-const listedNames = async (page) =>
-  (await pointCards(page).allInnerTexts()).map((card) => card.split("\n")[0]);
 
 test("acceptance check 1: with no points, Glass has no pins and the list says so", async () => {
   const page = await site.open("/");

@@ -1,5 +1,5 @@
 import { afterAll, afterEach, expect } from "vitest";
-import { text } from "../support/screen";
+import { pointCards, text } from "../support/screen";
 import { startSite } from "../support/site";
 
 /** A site for one test file. Each test fails on a console error or a request to another host. */
@@ -15,3 +15,6 @@ export const expectText = (within, content) =>
 
 export const expectCount = (locator, count) =>
   expect.poll(() => locator.count(), { message: `${locator}` }).toBe(count);
+
+export const listedNames = async (within) =>
+  (await pointCards(within).allInnerTexts()).map((card) => card.split("\n")[0]);

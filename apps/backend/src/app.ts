@@ -4,10 +4,12 @@ import { etag } from "hono/etag";
 import { watchCatalogue } from "./catalogue/watch-catalogue";
 import { ApiError } from "./http/api-error";
 import { createRouter } from "./http/router";
+import { findClientAddress } from "./middleware/client-address";
 import { answerError } from "./middleware/errors";
 import { logRequests } from "./middleware/request-log";
 import { catalogueRoutes } from "./routes/catalogue.routes";
 import { serveDocs } from "./routes/docs.routes";
+import { geoRoutes } from "./routes/geo.routes";
 import { healthRoutes } from "./routes/health.routes";
 import type { Services } from "./services";
 
@@ -17,13 +19,14 @@ export function createApp(services: Services) {
   const app = createRouter();
   const catalogue = watchCatalogue(services.db);
 
-  app.use(logRequests(services.logger), compress(), etag());
+  app.use(logRequests(services.logger), findClientAddress(services), compress(), etag());
   app.use(
     bodyLimit({ maxSize: MAX_BODY_BYTES, onError: (c) => new ApiError("too_large").answer(c) }),
   );
 
   app.route("/", healthRoutes(services));
   app.route("/", catalogueRoutes(catalogue));
+  app.route("/", geoRoutes(services));
   serveDocs(app);
 
   app.notFound((c) => new ApiError("not_found").answer(c));

@@ -13,8 +13,10 @@ await runProgram(async () => {
   const db = connect(settings.DATABASE_URL);
   await requireCurrentSchema(db);
 
-  const atlas = await loadAtlas();
-  const server = await listen(createApp({ db, atlas, logger }), { port: settings.PORT });
+  const atlas = await loadAtlas(settings.MAP_DIR);
+  const server = await listen(createApp({ db, atlas, logger, trustProxy: settings.TRUST_PROXY }), {
+    port: settings.PORT,
+  });
   logger.info({ port: server.port, map: atlas.level }, "listening");
 
   onShutdown(async () => {

@@ -7,4 +7,5 @@ export type Services = {
   db: Db;
   atlas: Atlas;
   logger: Logger;
+  trustProxy?: boolean;
 };

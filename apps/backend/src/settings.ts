@@ -1,7 +1,10 @@
 import { z } from "zod";
+import { DEFAULT_MAP_DIR } from "./paths";
 import { UsageError } from "./program";
 
-const adminSchema = z.object({
+const mapSchema = z.object({ MAP_DIR: z.string().default(DEFAULT_MAP_DIR) });
+
+const adminSchema = mapSchema.extend({
   DATABASE_URL: z
     .string("is not set. Give the database's address: postgres://user:password@host:5432/name")
     .regex(/^postgres(ql)?:\/\//, "must start with postgres://"),
@@ -9,9 +12,11 @@ const adminSchema = z.object({
 
 const serverSchema = adminSchema.extend({
   PORT: z.coerce.number("must be a port number").int().min(0).max(65_535).default(3000),
+  TRUST_PROXY: z.stringbool("must be true or false").default(false),
   LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
 });
 
+export const readMapFolder = (env: NodeJS.ProcessEnv) => read(mapSchema, env).MAP_DIR;
 export const readAdminSettings = (env: NodeJS.ProcessEnv) => read(adminSchema, env);
 export const readServerSettings = (env: NodeJS.ProcessEnv) => read(serverSchema, env);
 

@@ -2,9 +2,9 @@ import { afterAll, beforeEach, describe, expect, test } from "vitest";
 import { exportPoints } from "../src/catalogue/export-points";
 import { importPoints } from "../src/catalogue/import/import-points";
 import { formatReport } from "../src/catalogue/import/report";
+import { CATALOGUE_FILE } from "../src/paths";
 import { createTestBackend } from "./support/backend";
 import { createScratchFolder } from "./support/files";
-import { CATALOGUE_FILE } from "./support/programs";
 
 const { db, services, addPoint, stop } = await createTestBackend();
 const folder = createScratchFolder();

@@ -1,6 +1,7 @@
 import { afterAll, expect, test } from "vitest";
+import { CATALOGUE_FILE } from "../src/paths";
 import { createScratchDatabase } from "./support/database";
-import { CATALOGUE_FILE, runToEnd, startServerProcess } from "./support/programs";
+import { runToEnd, startServerProcess } from "./support/programs";
 
 const database = await createScratchDatabase({ migrated: false });
 afterAll(database.drop);

@@ -7,6 +7,7 @@ export const ERRORS = {
   outside_service_area: [400, "Outside Fortaleza only lamp collection points can be registered."],
   not_found: [404, "Not found."],
   too_large: [413, "The request body is over 64 KB."],
+  rate_limited: [429, "Too many requests. Try again later."],
   internal: [500, "Something went wrong on the server."],
   unavailable: [503, "The service is unavailable. Try again shortly."],
 } as const;

@@ -8,8 +8,10 @@ import { connect } from "../database/connect";
 import { migrate, requireCurrentSchema } from "../database/migrate";
 import type { Db } from "../database/schema";
 import { loadAtlas } from "../geo/atlas";
+import { buildMapIndex } from "../geo/import/import-map";
+import { writeMapIndex } from "../geo/map-index";
 import { runProgram } from "../program";
-import { readAdminSettings } from "../settings";
+import { readAdminSettings, readMapFolder } from "../settings";
 
 const program = new Command("admin").description("Looks after Ondeixo's data.");
 
@@ -36,7 +38,11 @@ program
   .option("--where <column=value>", "take only the rows that have this value", addAssignment)
   .action(async (file: string, options: ImportOptions) => {
     const report = await migrated(async (db) =>
-      importPoints({ db, atlas: await loadAtlas() }, asTyped(file), options),
+      importPoints(
+        { db, atlas: await loadAtlas(readMapFolder(process.env)) },
+        asTyped(file),
+        options,
+      ),
     );
     console.log(formatReport(report));
     if (report.refused) process.exitCode = 1;
@@ -46,6 +52,22 @@ program
   .command("export-points")
   .description("print the approved points as CSV")
   .action(async () => void process.stdout.write(await migrated(exportPoints)));
+
+program
+  .command("import-map")
+  .description(
+    "build the street and road index from an .osm.pbf, address CSVs and a bairros GeoJSON",
+  )
+  .argument("<files...>")
+  .action(async (files: string[]) => {
+    const folder = readMapFolder(process.env);
+    const index = await buildMapIndex(files.map(asTyped), console.log);
+    await writeMapIndex(folder, index);
+    console.log(
+      `Wrote ${index.streets.length} streets and ${index.roads.length} stretches of road to ${folder}.`,
+    );
+    console.log("A server uses them from its next start.");
+  });
 
 await runProgram(async () => void (await program.parseAsync()));
 

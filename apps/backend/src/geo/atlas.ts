@@ -1,14 +1,39 @@
 import type { MapLevel } from "@ondeixo/contract";
-import { isInsideCityOutline } from "@ondeixo/rules";
+import { CATALOGUE_FILE } from "../paths";
+import { createCityTest } from "./boundary";
+import { createGeocoder, type Geocoder } from "./geocoder/geocoder";
+import { buildStreets } from "./import/build-streets";
+import { readAddresses } from "./import/read-addresses";
+import { readMapIndex, type MapIndex } from "./map-index";
 import { createMunicipalityFinder, type MunicipalityFinder } from "./municipality";
+import { createRouter, type Router } from "./router/router";
 import { loadTowns } from "./towns";
 
 /** What the server knows about places. */
-export type Atlas = { level: MapLevel; municipalityAt: MunicipalityFinder };
+export type Atlas = {
+  level: MapLevel;
+  municipalityAt: MunicipalityFinder;
+  geocoder: Geocoder;
+  route: Router;
+};
 
-export async function loadAtlas(): Promise<Atlas> {
+/** Full when the folder holds an imported map, and otherwise basic. */
+export async function loadAtlas(mapFolder?: string): Promise<Atlas> {
+  const full = mapFolder ? await readMapIndex(mapFolder) : undefined;
+  const index = full ?? (await basicIndex());
+  const places = await loadTowns();
+  const municipalityAt = createMunicipalityFinder(places, createCityTest(index.boundary));
+
   return {
-    level: "basic",
-    municipalityAt: createMunicipalityFinder(await loadTowns(), isInsideCityOutline),
+    level: full ? "full" : "basic",
+    municipalityAt,
+    geocoder: createGeocoder(index, places.towns, municipalityAt),
+    route: createRouter(index.roads),
   };
+}
+
+/** The only streets are those of the catalogue's own addresses. */
+async function basicIndex(): Promise<MapIndex> {
+  const { addresses } = await readAddresses(CATALOGUE_FILE);
+  return { boundary: [], bairros: [], roads: [], ...buildStreets([], addresses) };
 }

@@ -2,6 +2,7 @@ import type { Municipality, Position } from "@ondeixo/rules";
 import { partition } from "es-toolkit";
 import { createReadStream } from "node:fs";
 import { createRequire } from "node:module";
+import { MISSING_TOWNS } from "./missing-towns";
 
 /** A town or district, with the municipality that it belongs to. */
 export type Town = Position & Municipality & { name: string };
@@ -35,15 +36,22 @@ export async function loadTowns(): Promise<{ towns: Town[]; abroad: Position[] }
   const [places, foreign] = partition(region, ({ country }) => country === "BR");
   const divisionOf = matchDivisions(divisions, places);
 
-  const towns = places.flatMap((place) => {
-    const division = divisionOf(place);
-    const state = division && STATES[division.code.slice(-7, -5)];
-    return state ? { name: place.name, city: division.name, state, ...positionOf(place) } : [];
-  });
-  return { towns, abroad: foreign.map(positionOf) };
+  const towns = places
+    .filter((place) => !isMisfiled(place))
+    .flatMap((place) => {
+      const division = divisionOf(place);
+      const state = division && STATES[division.code.slice(-7, -5)];
+      return state ? { name: place.name, city: division.name, state, ...positionOf(place) } : [];
+    });
+  return { towns: [...towns, ...MISSING_TOWNS], abroad: foreign.map(positionOf) };
 }
 
 const positionOf = ({ lat, lng }: GeoNamesPlace) => ({ lat: Number(lat), lon: Number(lng) });
+
+const isMisfiled = (place: GeoNamesPlace) =>
+  MISSING_TOWNS.some(
+    (town) => town.name === place.name && Math.abs(town.lat - Number(place.lat)) < 0.1,
+  );
 
 function matchDivisions(divisions: GeoNamesDivision[], places: GeoNamesPlace[]) {
   const codeOf = ({ admin1, admin2 }: GeoNamesPlace) => `BR.${admin1}.${admin2}`;

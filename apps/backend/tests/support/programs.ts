@@ -9,8 +9,6 @@ const source = (path: string) => [
   fileURLToPath(new URL(`../../src/${path}`, import.meta.url)),
 ];
 
-export const CATALOGUE_FILE = fileURLToPath(new URL("../../data/catalogue.csv", import.meta.url));
-
 /** Runs one of the backend's entry points to its end, with only the given settings. */
 export function runToEnd(path: string, args: string[], env: Record<string, string>) {
   return new Promise<{ code: number | null; stdout: string; stderr: string }>((resolve) => {

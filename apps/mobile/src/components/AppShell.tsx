@@ -5,6 +5,7 @@ import { StatusBar } from "expo-status-bar";
 import { useEffect, useState, type ReactNode } from "react";
 import { useColorScheme } from "react-native";
 import { PaperProvider } from "react-native-paper";
+import { TypedOriginProvider } from "../contexts/origin-context";
 import { usePlatform } from "../contexts/platform-context";
 import { ServicesContext } from "../contexts/services-context";
 import { startUp, type Services } from "../lib/start-up";
@@ -29,7 +30,9 @@ export function AppShell({ children }: { children: ReactNode }) {
       <QueryClientProvider client={services.queryClient}>
         <PaperProvider theme={dark ? darkTheme : lightTheme}>
           <StatusBar style="auto" />
-          <ThemeProvider value={dark ? DarkTheme : DefaultTheme}>{children}</ThemeProvider>
+          <ThemeProvider value={dark ? DarkTheme : DefaultTheme}>
+            <TypedOriginProvider>{children}</TypedOriginProvider>
+          </ThemeProvider>
           <Toasts />
         </PaperProvider>
       </QueryClientProvider>

@@ -2,10 +2,12 @@ import type { CategoryContent, Point } from "@ondeixo/contract";
 import { isInsideCityOutline } from "@ondeixo/rules";
 import { useIsFocused } from "expo-router";
 import { useEffect, useMemo, useState } from "react";
-import { isFar, listPoints } from "../lib/listings";
+import { isFar, listPoints, quickestFirst } from "../lib/listings";
 import { usePoints } from "./use-catalogue";
-import { useLocation } from "./use-location";
 import { useNow } from "./use-now";
+import { useOrigin } from "./use-origin";
+import { useSteadyValue } from "./use-steady-value";
+import { useTrips } from "./use-trips";
 
 const NO_POINTS: Point[] = [];
 
@@ -13,7 +15,7 @@ export type Finder = ReturnType<typeof useFinder>;
 
 /** What the map and the list both show for a category. */
 export function useFinder(category: CategoryContent) {
-  const { position: origin, neverAsked, unavailable, locate } = useLocation();
+  const { origin, place, neverAsked, locationOff, locate } = useOrigin();
   const query = usePoints(category, origin);
   const points = query.data ?? NO_POINTS;
   const now = useNow();
@@ -25,10 +27,19 @@ export function useFinder(category: CategoryContent) {
   }, [neverAsked, focused, locate]);
 
   const all = useMemo(() => listPoints(points, origin, now), [points, origin, now]);
-  const listings = useMemo(
-    () => (openOnly ? all.filter(({ state }) => state.status === "open") : all),
-    [all, openOnly],
+  const trips = useTrips(
+    origin,
+    all.map(({ point }) => point),
+    focused,
   );
+  const { value: orderedBy, ...order } = useSteadyValue(trips);
+  const listings = useMemo(() => {
+    const shown = openOnly ? all.filter(({ state }) => state.status === "open") : all;
+    return quickestFirst(shown, orderedBy).map((listing) => ({
+      ...listing,
+      trip: trips[listing.point.id],
+    }));
+  }, [all, openOnly, orderedBy, trips]);
 
   return {
     category,
@@ -36,13 +47,15 @@ export function useFinder(category: CategoryContent) {
     query,
     points,
     listings,
+    order,
     origin,
+    place,
     locate,
+    locationOff,
     openOnly,
     setOpenOnly,
     withoutHours: openOnly ? all.filter(({ state }) => state.status === "unknown").length : 0,
     far: all.length > 0 && all.every(isFar),
-    locationOff: unavailable,
     outsideArea: !category.nationwide && origin !== undefined && !isInsideCityOutline(origin),
   };
 }

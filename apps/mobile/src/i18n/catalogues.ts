@@ -4,6 +4,7 @@ import * as finder from "./finder";
 import * as guide from "./guide";
 import * as home from "./home";
 import * as hours from "./hours";
+import * as origin from "./origin";
 import * as point from "./point";
 import * as settings from "./settings";
 import * as units from "./units";
@@ -15,6 +16,7 @@ export const pt = {
   guide: guide.pt,
   home: home.pt,
   hours: hours.pt,
+  origin: origin.pt,
   point: point.pt,
   settings: settings.pt,
   units: units.pt,
@@ -27,6 +29,7 @@ export const en = {
   guide: guide.en,
   home: home.en,
   hours: hours.en,
+  origin: origin.en,
   point: point.en,
   settings: settings.en,
   units: units.en,

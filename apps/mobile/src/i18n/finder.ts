@@ -30,6 +30,7 @@ export const pt = {
   otherOptions: "Outras opções",
   stillUsable: "Ainda dá para usar?",
   nothingNear: "Não temos pontos a menos de 50 km",
+  quickestFirst: "mais rápido primeiro",
 };
 
 export const en: typeof pt = {
@@ -64,4 +65,5 @@ export const en: typeof pt = {
   otherOptions: "What else you can do",
   stillUsable: "Still usable?",
   nothingNear: "We have no point within 50 km",
+  quickestFirst: "quickest first",
 };

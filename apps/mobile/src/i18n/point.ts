@@ -10,6 +10,8 @@ export const pt = {
   undated: "sem data",
   confirmFirst: "confirme antes de ir",
   noSource: "não informada",
+  road: "{{distance}} · {{time}} de carro",
+  estimate: "{{distance}} em linha reta · {{time}} de carro (estimativa)",
 };
 
 export const en: typeof pt = {
@@ -24,4 +26,6 @@ export const en: typeof pt = {
   undated: "undated",
   confirmFirst: "confirm before you go",
   noSource: "not given",
+  road: "{{distance}} · {{time}} by car",
+  estimate: "{{distance}} in a straight line · {{time}} by car (estimate)",
 };

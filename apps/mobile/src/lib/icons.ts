@@ -12,6 +12,7 @@ import BookOpenText from "lucide-react-native/icons/book-open-text";
 import BottleWine from "lucide-react-native/icons/bottle-wine";
 import BrickWall from "lucide-react-native/icons/brick-wall";
 import Bug from "lucide-react-native/icons/bug";
+import Building2 from "lucide-react-native/icons/building-2";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import Can from "lucide-react-native/icons/can";
 import Car from "lucide-react-native/icons/car";
@@ -45,8 +46,10 @@ import Lightbulb from "lucide-react-native/icons/lightbulb";
 import LightbulbOff from "lucide-react-native/icons/lightbulb-off";
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import LocateOff from "lucide-react-native/icons/locate-off";
+import MapIcon from "lucide-react-native/icons/map";
 import MapPin from "lucide-react-native/icons/map-pin";
 import MapPinOff from "lucide-react-native/icons/map-pin-off";
+import MapPinSearch from "lucide-react-native/icons/map-pin-search";
 import Milk from "lucide-react-native/icons/milk";
 import MirrorRound from "lucide-react-native/icons/mirror-round";
 import Navigation from "lucide-react-native/icons/navigation";
@@ -120,6 +123,7 @@ export const ICONS = {
   bone: Bone,
   "book-open-text": BookOpenText,
   bug: Bug,
+  "building-2": Building2,
   "calendar-days": CalendarDays,
   car: Car,
   check: Check,
@@ -143,8 +147,10 @@ export const ICONS = {
   "lightbulb-off": LightbulbOff,
   "locate-fixed": LocateFixed,
   "locate-off": LocateOff,
+  map: MapIcon,
   "map-pin": MapPin,
   "map-pin-off": MapPinOff,
+  "map-pin-search": MapPinSearch,
   "mirror-round": MirrorRound,
   navigation: Navigation,
   "paw-print": PawPrint,

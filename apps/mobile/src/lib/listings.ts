@@ -1,4 +1,4 @@
-import type { Point } from "@ondeixo/contract";
+import type { Eta, Point } from "@ondeixo/contract";
 import {
   FORTALEZA_CENTRE,
   isFortaleza,
@@ -19,7 +19,11 @@ export type Listing = {
   state: OpenState;
   special: SpecialDay | null;
   meters?: number;
+  trip?: Eta;
 };
+
+/** Driving times by point id. */
+export type Trips = Partial<Record<string, Eta>>;
 
 const FAR_METERS = 50_000;
 const FIRST_VIEW_POINTS = 4;
@@ -40,6 +44,13 @@ export function listPoints(points: Point[], origin: Position | undefined, now: D
   return origin
     ? listings.sort((a, b) => (a.meters ?? 0) - (b.meters ?? 0))
     : sortByName(listings, ({ point }) => point.name);
+}
+
+/** Estimates come from the straight line, so on their own they change no order. */
+export function quickestFirst(listings: Listing[], trips: Trips): Listing[] {
+  if (!Object.values(trips).some((trip) => trip?.method === "road")) return listings;
+  const seconds = ({ point }: Listing) => trips[point.id]?.seconds ?? Number.MAX_SAFE_INTEGER;
+  return [...listings].sort((a, b) => seconds(a) - seconds(b));
 }
 
 export const isFar = ({ meters = 0 }: Listing) => meters > FAR_METERS;

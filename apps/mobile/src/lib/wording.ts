@@ -1,12 +1,30 @@
-import type { Point } from "@ondeixo/contract";
+import type { Eta, Point } from "@ondeixo/contract";
 import { isFortaleza, type OpenState, type Turn } from "@ondeixo/rules";
 import type { TFunction } from "i18next";
 
-export function wordDistance(t: TFunction, meters: number): string {
+function wordDistance(t: TFunction, meters: number): string {
   const rounded = Math.max(10, Math.round(meters / 10) * 10);
   if (rounded < 1000) return t("units.meters", { value: rounded });
   const digits = meters < 9950 ? 1 : 0;
   return t("units.kilometers", { value: Number((meters / 1000).toFixed(digits)) });
+}
+
+export function wordDuration(t: TFunction, seconds: number): string {
+  const total = Math.max(1, Math.round(seconds / 60));
+  const [hours, minutes] = [Math.floor(total / 60), total % 60];
+  if (hours === 0) return t("units.minutes", { minutes });
+  return hours >= 10 || minutes === 0
+    ? t("units.hours", { hours })
+    : t("units.hoursAndMinutes", { hours, minutes });
+}
+
+/** The distance by road when there is a route. An estimated time is marked with a tilde. */
+export function wordTrip(t: TFunction, straightMeters: number, trip: Eta | undefined) {
+  const byRoad = trip?.method === "road";
+  return {
+    distance: wordDistance(t, byRoad ? trip.meters : straightMeters),
+    time: trip ? `${byRoad ? "" : "~"}${wordDuration(t, trip.seconds)}` : "",
+  };
 }
 
 export const WEEK_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];

@@ -1,6 +1,7 @@
+import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { Finder } from "../../hooks/use-finder";
 import { useCategoryText } from "../../hooks/use-language";
@@ -10,7 +11,7 @@ import type { FinderView } from "../../lib/preferences";
 import { IconButton } from "../Button";
 import { Card } from "../Card";
 import { Chip } from "../Chip";
-import { Icon, IconDisc } from "../Icon";
+import { Icon } from "../Icon";
 import { layout } from "../layout";
 import { Segments } from "../Segments";
 import { Text } from "../Text";
@@ -22,6 +23,7 @@ type FinderControlsProps = {
   onViewChange: (view: FinderView) => void;
 };
 
+const ICON_FROM_WIDTH = 340;
 const VIEWS = ["map", "list"] as const;
 
 export function FinderControls({ finder, view, onViewChange }: FinderControlsProps) {
@@ -29,6 +31,8 @@ export function FinderControls({ finder, view, onViewChange }: FinderControlsPro
   const { top } = useSafeAreaInsets();
   const { category, openOnly, setOpenOnly } = finder;
   const { name } = useCategoryText()(category);
+  const { width, fontScale } = useWindowDimensions();
+  const roomy = width / fontScale >= ICON_FROM_WIDTH;
   const [choosing, setChoosing] = useState(false);
 
   return (
@@ -40,12 +44,18 @@ export function FinderControls({ finder, view, onViewChange }: FinderControlsPro
           onPress={() => setChoosing(true)}
           style={styles.category}
         >
-          <IconDisc name={iconOf(category)} tone={category.group} size={38} />
-          <Text variant="titleMedium" style={layout.fill}>
+          {roomy && <Icon name={iconOf(category)} tone={category.group} size={22} />}
+          <Text variant="labelLarge" style={layout.fill}>
             {name}
           </Text>
           <Icon name="chevron-down" />
         </Card>
+        <IconButton
+          raised
+          icon="map-pin-search"
+          label={t("origin.change")}
+          onPress={() => router.push("/origin")}
+        />
       </View>
       <View style={[layout.spread, layout.floating]}>
         <Chip
@@ -72,8 +82,10 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: "row",
     alignItems: "center",
+    gap: 6,
     padding: 4,
-    paddingRight: 12,
+    paddingLeft: 16,
+    paddingRight: 8,
     borderRadius: 24,
     borderWidth: 1,
   },

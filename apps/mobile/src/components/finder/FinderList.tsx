@@ -43,6 +43,8 @@ export function FinderList({ finder }: { finder: Finder }) {
       onEndReached={() => setEndReachedIn(category.id)}
       onEndReachedThreshold={2}
       ListEmptyComponent={<NoPoints finder={finder} />}
+      onScrollBeginDrag={finder.order.hold}
+      onScrollEndDrag={finder.order.release}
       refreshControl={refreshControl}
       contentContainerStyle={[styles.content, { paddingBottom: bottom + 24 }]}
     />
@@ -56,6 +58,8 @@ const optionsComeFirst = ({ far, category }: Finder) =>
 function ListHeader({ finder }: { finder: Finder }) {
   const { t } = useTranslation();
   const count = finder.listings.length;
+  const byDistance =
+    finder.listings[0]?.trip?.method === "road" ? "finder.quickestFirst" : "finder.nearestFirst";
   return (
     <View style={layout.stack}>
       <FinderNotices finder={finder} />
@@ -64,10 +68,7 @@ function ListHeader({ finder }: { finder: Finder }) {
       <LookAlikes categoryId={finder.category.id} />
       {count > 0 && (
         <Text variant="labelMedium" tone="neutral" style={styles.count}>
-          {dotted(
-            t("finder.points", { count }),
-            t(finder.origin ? "finder.nearestFirst" : "finder.byName"),
-          )}
+          {dotted(t("finder.points", { count }), t(finder.origin ? byDistance : "finder.byName"))}
         </Text>
       )}
     </View>

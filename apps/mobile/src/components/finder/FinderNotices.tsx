@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import type { Finder } from "../../hooks/use-finder";
 import { openAppSettings } from "../../lib/links";
@@ -7,7 +8,7 @@ import { SavedDataNotice } from "../OfflineNotice";
 
 export function FinderNotices({ finder }: { finder: Finder }) {
   const { t } = useTranslation();
-  const { query, outsideArea, locationOff, withoutHours, locate } = finder;
+  const { query, place, outsideArea, locationOff, withoutHours, locate } = finder;
 
   async function enableLocation() {
     if (!(await locate())) await openAppSettings();
@@ -16,9 +17,17 @@ export function FinderNotices({ finder }: { finder: Finder }) {
   return (
     <>
       <SavedDataNotice query={query} />
+      {place && (
+        <Notice
+          icon="map-pin-search"
+          tone="brand"
+          text={t("origin.near", { place: place.address ?? place.label })}
+        />
+      )}
       {outsideArea && <Notice icon="map-pin-off" text={t("finder.onlyFortaleza")} />}
       {locationOff && (
         <Notice icon="locate-off" tone="neutral" text={t("finder.locationOff")}>
+          <Button mode="plain" label={t("origin.type")} onPress={() => router.push("/origin")} />
           <Button mode="plain" label={t("finder.enableLocation")} onPress={enableLocation} />
         </Notice>
       )}

@@ -14,6 +14,7 @@ export function FinderScreen({ category }: { category: CategoryContent }) {
   const { colors } = useAppTheme();
   const { preferences } = useServices();
   const finder = useFinder(category);
+  const { hold, release } = finder.order;
   const [view, setView] = useState(preferences.get().finderView ?? "map");
 
   function changeView(finderView: FinderView) {
@@ -22,7 +23,14 @@ export function FinderScreen({ category }: { category: CategoryContent }) {
   }
 
   return (
-    <View style={[layout.fill, { backgroundColor: colors.background }]}>
+    <View
+      style={[layout.fill, { backgroundColor: colors.background }]}
+      onTouchStart={hold}
+      onTouchEnd={release}
+      onTouchCancel={release}
+      onPointerDown={hold}
+      onPointerUp={release}
+    >
       <FinderControls finder={finder} view={view} onViewChange={changeView} />
       {view === "map" ? (
         <FinderMap key={category.id} finder={finder} />

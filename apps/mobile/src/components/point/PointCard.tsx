@@ -4,7 +4,7 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { Listing } from "../../lib/listings";
-import { wordAddress, wordDistance } from "../../lib/wording";
+import { dotted, wordAddress, wordTrip } from "../../lib/wording";
 import { Card } from "../Card";
 import { layout } from "../layout";
 import { Text } from "../Text";
@@ -22,7 +22,8 @@ export const PointCard = memo(function PointCard({
   onOpen,
 }: PointCardProps) {
   const { t } = useTranslation();
-  const { point, state, special, meters } = listing;
+  const { point, state, special, meters, trip } = listing;
+  const away = meters !== undefined && wordTrip(t, meters, trip);
 
   function open() {
     onOpen?.();
@@ -40,7 +41,7 @@ export const PointCard = memo(function PointCard({
       <Text tone="neutral">{wordAddress(point)}</Text>
       <View style={layout.spread}>
         <OpenLine state={state} />
-        {meters !== undefined && <Text strong>{wordDistance(t, meters)}</Text>}
+        {away && <Text strong>{dotted(away.distance, away.time)}</Text>}
       </View>
       {special && (
         <Text variant="bodySmall" tone="warning">

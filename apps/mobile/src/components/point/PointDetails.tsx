@@ -2,11 +2,12 @@ import type { Point } from "@ondeixo/contract";
 import { formatPhone, localTime } from "@ondeixo/rules";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useLocation } from "../../hooks/use-location";
 import { useNow } from "../../hooks/use-now";
+import { useOrigin } from "../../hooks/use-origin";
+import { useTrips } from "../../hooks/use-trips";
 import { dial, openDirections } from "../../lib/links";
 import { toListing } from "../../lib/listings";
-import { wordAddress, wordDistance } from "../../lib/wording";
+import { wordAddress, wordTrip } from "../../lib/wording";
 import { Button } from "../Button";
 import { Card } from "../Card";
 import { CategoryTags } from "../category/CategoryTags";
@@ -22,7 +23,9 @@ import { WeekHours } from "./WeekHours";
 export function PointDetails({ point }: { point: Point }) {
   const { t } = useTranslation();
   const now = useNow();
-  const { state, special, meters } = toListing(point, useLocation().position, now);
+  const { origin } = useOrigin();
+  const { state, special, meters } = toListing(point, origin, now);
+  const trip = useTrips(origin, [point])[point.id];
 
   return (
     <>
@@ -40,8 +43,8 @@ export function PointDetails({ point }: { point: Point }) {
         {point.note && <Fact icon="info" tone="hazardous" text={point.note} />}
         {meters !== undefined && (
           <Fact
-            icon="navigation"
-            text={t("point.straightLine", { distance: wordDistance(t, meters) })}
+            icon="car"
+            text={t(`point.${trip?.method ?? "straightLine"}`, wordTrip(t, meters, trip))}
           />
         )}
         <Fact

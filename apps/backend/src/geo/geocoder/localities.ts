@@ -1,0 +1,73 @@
+import { FORTALEZA_CENTRE, fold, isFortaleza, type Bairro } from "@ondeixo/rules";
+import { groupBy } from "es-toolkit";
+import SearchableMap from "minisearch/SearchableMap";
+import type { Town } from "../towns";
+import { normalise, splitWords } from "./words";
+
+const CAPITALS =
+  `Aracaju SE, Belém PA, Belo Horizonte MG, Boa Vista RR, Brasília DF, Campo Grande MS,
+  Cuiabá MT, Curitiba PR, Florianópolis SC, Goiânia GO, João Pessoa PB, Macapá AP, Maceió AL,
+  Manaus AM, Natal RN, Palmas TO, Porto Alegre RS, Porto Velho RO, Recife PE, Rio Branco AC,
+  Rio de Janeiro RJ, Salvador BA, São Luís MA, São Paulo SP, Teresina PI, Vitória ES, Fortaleza CE`.split(
+    /,\s+/,
+  );
+
+/** What people still call some bairros. */
+const OTHER_NAMES: Record<string, string[]> = {
+  Tauape: ["São João do Tauape"],
+  Ellery: ["Vila Ellery"],
+  "Prefeito José Walter": ["José Walter", "Conjunto José Walter"],
+  "Engenheiro Luciano Cavalcante": ["Luciano Cavalcante"],
+  "Manoel Sátiro": ["Vila Manoel Sátiro"],
+  Panamericano: ["Pan Americano"],
+  Bonsucesso: ["Bom Sucesso"],
+  "Jóquei Clube": ["Jockey Club", "Jóquei"],
+};
+
+export type Localities = ReturnType<typeof createLocalities>;
+
+/** Capitals and Ceará's towns are what a person here most likely means. */
+export const prominence = ({ city, state }: Town) =>
+  Number(CAPITALS.includes(`${city} ${state}`)) * 2 + Number(state === "CE");
+
+export function createLocalities(bairros: Bairro[], towns: Town[]) {
+  return {
+    findBairros: indexByPhrase(bairros, ({ name }) => [
+      name,
+      ...name.replace(/ I+$/, "").split("/"),
+      ...(OTHER_NAMES[name] ?? []),
+    ]),
+    findTowns: indexByPhrase(seatsOf(towns), ({ city, state }) => [city, `${city} ${state}`]),
+    states: new Set(towns.map(({ state }) => state.toLowerCase())),
+  };
+}
+
+function seatsOf(towns: Town[]): Town[] {
+  return Object.values(groupBy(towns, ({ city, state }) => city + state))
+    .map((places) => places.find(({ name, city }) => fold(name) === fold(city)) ?? places[0]!)
+    .map((seat) => (isFortaleza(seat) ? { ...seat, ...FORTALEZA_CENTRE } : seat));
+}
+
+/** Finds a whole name, or one with a slip in it, and the names that start so while it is unfinished. */
+function indexByPhrase<T>(items: T[], namesOf: (item: T) => string[]) {
+  const index = new SearchableMap<T[]>();
+  for (const item of items) {
+    for (const name of new Set(namesOf(item)))
+      index.fetch(normalise(splitWords(name)).join(" "), () => []).push(item);
+  }
+
+  return (words: string[], unfinished = false): { exact: T[]; close: T[] } => {
+    const phrase = normalise(words).join(" ");
+    const exact = index.get(phrase) ?? [];
+    const started = unfinished && phrase.length > 1 ? [...index.atPrefix(phrase).values()] : [];
+    const mayHaveSlip =
+      exact.length + started.length === 0 && phrase.length > 5 && !/\d/.test(phrase);
+    const slips = mayHaveSlip
+      ? [...index.fuzzyGet(phrase, 1).values()].map(([found]) => found)
+      : [];
+    return {
+      exact,
+      close: [...new Set([...started, ...slips].flat())].filter((item) => !exact.includes(item)),
+    };
+  };
+}
