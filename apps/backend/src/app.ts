@@ -1,4 +1,5 @@
 import { bodyLimit } from "hono/body-limit";
+import { except } from "hono/combine";
 import { compress } from "hono/compress";
 import { etag } from "hono/etag";
 import { watchCatalogue } from "./catalogue/watch-catalogue";
@@ -14,12 +15,14 @@ import { healthRoutes } from "./routes/health.routes";
 import type { Services } from "./services";
 
 const MAX_BODY_BYTES = 64 * 1024;
+const SMALL_OR_PREPARED = ["/geocode/*", "/eta", "/health", "/points/*", "/categories"];
 
 export function createApp(services: Services) {
   const app = createRouter();
   const catalogue = watchCatalogue(services.db);
 
-  app.use(logRequests(services.logger), findClientAddress(services), compress(), etag());
+  app.use(logRequests(services.logger), findClientAddress(services));
+  app.use(except(SMALL_OR_PREPARED, compress(), etag()));
   app.use(
     bodyLimit({ maxSize: MAX_BODY_BYTES, onError: (c) => new ApiError("too_large").answer(c) }),
   );

@@ -17,7 +17,7 @@ export function flatMeters(a: Position, b: Position): number {
 export function walkLine(line: Line, stepMeters = Infinity): (Position & { along: number })[] {
   const [start, ...corners] = line.map(toPosition);
   if (!start) return [];
-  const steps = [{ ...start, along: 0 }];
+  const steps = [{ lat: start.lat, lon: start.lon, along: 0 }];
   for (const to of corners) {
     const from = steps.at(-1)!;
     const meters = flatMeters(from, to);

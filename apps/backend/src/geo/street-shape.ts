@@ -1,5 +1,5 @@
 import type { Position } from "@ondeixo/rules";
-import { walkLine } from "./geometry";
+import { toPosition, walkLine } from "./geometry";
 import type { Line, Street } from "./map-index";
 
 const STEP_METERS = 20;
@@ -11,6 +11,9 @@ const linesOf = ({ lines, doors }: Street): Line[] =>
   lines.length > 0 ? lines : [doors.map(([, lat, lon]) => [lat, lon])];
 
 export const cornersOf = (street: Street): Line => linesOf(street).flat();
+
+export const landmarksOf = (street: Street): Position[] =>
+  linesOf(street).map((line) => toPosition(line[0]!));
 
 /** Positions all along a street, worked out when it is first needed. */
 export function stepsOf(street: Street): Position[] {

@@ -60,19 +60,16 @@ export function createGeocoder(
     });
 
   function findLocalities({ words, readings, inFortaleza }: Query): Scored[] {
-    const [named, namedTowns] = [
-      localities.findBairros(words, true),
-      localities.findTowns(inFortaleza ? [] : words, true),
-    ];
+    const townWords = inFortaleza ? [] : words;
+    // The first reading sees the most of the query's end, so it knows best where the place is.
+    const locality = readings.find((reading) => reading.bairros.length + reading.towns.length > 0);
     return [
-      ...named.exact.map(asBairro(4)),
-      ...named.close.map(asBairro(0.98)),
-      ...namedTowns.exact.map(asTown(1, 0.8)),
-      ...namedTowns.close.map(asTown(0.65, 0.12)),
-      ...readings.flatMap((reading) => [
-        ...reading.bairros.map(asBairro(FALLBACK_SCORE + reading.street.length / 1000)),
-        ...reading.towns.map(asTown(FALLBACK_SCORE - 0.1, 0.01)),
-      ]),
+      ...localities.bairros.exact(words).map(asBairro(4)),
+      ...localities.bairros.close(words, true).map(asBairro(0.98)),
+      ...localities.towns.exact(townWords).map(asTown(1, 0.8)),
+      ...localities.towns.close(townWords, true).map(asTown(0.65, 0.12)),
+      ...(locality?.bairros ?? []).map(asBairro(FALLBACK_SCORE)),
+      ...(locality?.towns ?? []).map(asTown(FALLBACK_SCORE, 0.01)),
     ];
   }
 

@@ -40,6 +40,7 @@ export function placeNumber(
     const gap = Math.abs(known - number);
     return {
       lot: { lat, lon },
+      known,
       at: closestTo({ lat, lon }, steps),
       gap,
       doubt: 60 + gap / 4,
@@ -47,7 +48,7 @@ export function placeNumber(
   });
   // Failing any door, count from the end where numbers usually start, and lean to the middle.
   const clues: Clue[] = [
-    ...doors,
+    ...doors.map((door) => ({ ...door, weight: isOddOneOut(door, doors) ? 0.25 : 1 })),
     { at: closestTo(NUMBERING_ORIGIN, steps), gap: number, doubt: 200, weight: 0.2 },
     { at: middle, gap: 0, doubt: 600, weight: 1.5 },
   ];
@@ -70,6 +71,14 @@ export function placeNumber(
 function doorsAround(doors: Door[], number: number): Door[] {
   const index = sortedIndexBy<number[]>(doors, [number], ([known]) => known);
   return doors.slice(Math.max(0, index - DOORS_EACH_SIDE), index + DOORS_EACH_SIDE);
+}
+
+function isOddOneOut<T extends { at: Position; known: number }>(door: T, doors: T[]): boolean {
+  const agrees = (other: T) => {
+    const gap = Math.abs(other.known - door.known);
+    return other !== door && Math.abs(flatMeters(other.at, door.at) - gap) < 100 + gap / 4;
+  };
+  return doors.length > 2 && !doors.some(agrees);
 }
 
 function agreement(clues: Clue[], step: Position): number {

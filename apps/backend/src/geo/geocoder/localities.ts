@@ -32,12 +32,12 @@ export const prominence = ({ city, state }: Town) =>
 
 export function createLocalities(bairros: Bairro[], towns: Town[]) {
   return {
-    findBairros: indexByPhrase(bairros, ({ name }) => [
+    bairros: indexByPhrase(bairros, ({ name }) => [
       name,
       ...name.replace(/ I+$/, "").split("/"),
       ...(OTHER_NAMES[name] ?? []),
     ]),
-    findTowns: indexByPhrase(seatsOf(towns), ({ city, state }) => [city, `${city} ${state}`]),
+    towns: indexByPhrase(seatsOf(towns), ({ city, state }) => [city, `${city} ${state}`]),
     states: new Set(towns.map(({ state }) => state.toLowerCase())),
   };
 }
@@ -56,18 +56,14 @@ function indexByPhrase<T>(items: T[], namesOf: (item: T) => string[]) {
       index.fetch(normalise(splitWords(name)).join(" "), () => []).push(item);
   }
 
-  return (words: string[], unfinished = false): { exact: T[]; close: T[] } => {
+  const exact = (words: string[]) => index.get(normalise(words).join(" ")) ?? [];
+
+  function close(words: string[], unfinished: boolean): T[] {
     const phrase = normalise(words).join(" ");
-    const exact = index.get(phrase) ?? [];
     const started = unfinished && phrase.length > 1 ? [...index.atPrefix(phrase).values()] : [];
-    const mayHaveSlip =
-      exact.length + started.length === 0 && phrase.length > 5 && !/\d/.test(phrase);
-    const slips = mayHaveSlip
-      ? [...index.fuzzyGet(phrase, 1).values()].map(([found]) => found)
-      : [];
-    return {
-      exact,
-      close: [...new Set([...started, ...slips].flat())].filter((item) => !exact.includes(item)),
-    };
-  };
+    if (started.length > 0 || phrase.length <= 5 || /\d/.test(phrase))
+      return [...new Set(started.flat())];
+    return [...index.fuzzyGet(phrase, 1).values()].flatMap(([found]) => found);
+  }
+  return { exact, close };
 }

@@ -21,7 +21,10 @@ export function indexByName<T>(entries: { name: Name; item: T }[]): NameFinder<T
   function readingsOf(word: string, unfinished: boolean): Map<string, number> {
     const readings = new Map<string, number>();
     if (word.length >= 5 && !isCode(word)) {
-      for (const [known, [, slips]] of byWord.fuzzyGet(word, word.length >= 8 ? 2 : 1))
+      for (const [known, [, slips]] of byWord.fuzzyGet(
+        word,
+        word.length >= 8 && !byWord.has(word) ? 2 : 1,
+      ))
         readings.set(known, 1 - 0.2 * slips);
       for (const swapped of swapsOf(word)) readings.set(swapped, 0.8);
     }
@@ -34,11 +37,17 @@ export function indexByName<T>(entries: { name: Name; item: T }[]): NameFinder<T
     const mayGrow = (word: string, index: number) =>
       unfinished && index === last && !/\d/.test(word) && (index > 0 || !isCode(word));
     const readings = name.words.map((word, index) => readingsOf(word, mayGrow(word, index)));
-    // At most one word may go unmatched, so every match holds one of the first two.
-    const known = readings.slice(0, last > 1 ? 2 : 1).flatMap((reading) => [...reading.keys()]);
+    // At most one word may go unmatched or be an initial, so a match holds one of the two rarest.
+    const holders = readings.map((reading) =>
+      [...reading.keys()].flatMap((word) => byWord.get(word) ?? []),
+    );
+    const candidates = holders
+      .sort((a, b) => a.length - b.length)
+      .slice(0, 2)
+      .flat();
     const best = new Map<T, number>();
 
-    for (const entry of known.flatMap((word) => byWord.get(word) ?? [])) {
+    for (const entry of candidates) {
       const score =
         scoreWords(name.words, readings, entry.name.words, unfinished) -
         difference(name, entry.name);
@@ -75,7 +84,7 @@ function scoreWords(
     const word = typed[index] ?? "";
     // In a longer name, the other words vouch for an initial or a short word with a slip.
     const isClose = (known: string) =>
-      typed.length > 1 && !isNumber(known) && isShortFor(word, known);
+      typed.length > 1 && isShortFor(word, known) && !isNumber(known);
     const at = words.findIndex(
       (known, place) => place >= next && (reading.has(known) || isClose(known)),
     );
@@ -101,13 +110,14 @@ function scoreWords(
 }
 
 function isShortFor(word: string, known: string): boolean {
-  if (word.length === 1 || known.length === 1) return word[0] === known[0];
+  if (word[0] !== known[0]) return false;
+  if (word.length === 1 || known.length === 1) return true;
   if (word.length < 3 || word.length > 4 || Math.abs(known.length - word.length) > 1) return false;
   const without = (text: string) => [
     text,
     ...[...text].map((_, at) => text.slice(0, at) + text.slice(at + 1)),
   ];
-  return word[0] === known[0] && without(known).some((shorter) => without(word).includes(shorter));
+  return without(known).some((shorter) => without(word).includes(shorter));
 }
 
 function difference(typed: Name, known: Name): number {

@@ -35,7 +35,7 @@ const CORNER_WORDS = new Set(["esquina", "esq", "com", "c", "x", "e"]);
 export function readQuery(text: string, localities: Localities): Query {
   const plain = deburr(text).toLowerCase();
   const cep = CEP.exec(plain)?.slice(1).join("");
-  const parts = plain
+  const allParts = plain
     .replace(ESTATE_BEFORE_NUMBER, "")
     .replace(CEP, ",")
     .replace(FLAT, ",")
@@ -45,6 +45,8 @@ export function readQuery(text: string, localities: Localities): Query {
     .replace(/&/g, " e ")
     .split(/[,;()·]|\s[-–—/]\s/)
     .map(splitWords);
+  // A pasted address may start with the name of a shop or building.
+  const parts = allParts.slice(Math.max(0, allParts.findIndex(startsStreet)));
   const unfinished = parts.at(-1)?.length !== 0;
   const breaks = new Set(parts.map((_, index) => parts.slice(0, index + 1).flat().length));
 
@@ -74,13 +76,19 @@ export function readQuery(text: string, localities: Localities): Query {
       ? [{ street, number, unfinished: typing && end === words.length, ...locality }]
       : [];
   });
+  const streetEnd = parts.find((part) => part.length > 0)?.length ?? 0;
   return {
     words,
     cep,
     inFortaleza,
-    readings,
+    readings: readings.filter(({ street }) => street.length <= streetEnd),
     corners: readings.flatMap(splitCorner),
   };
+}
+
+function startsStreet([type = "", name]: string[], index: number, parts: string[][]): boolean {
+  const followsNumber = parts.slice(0, index).flat().some(isNumber);
+  return /^(rua|r|avenida|av|travessa|tv)$/.test(type) && name !== undefined && !followsNumber;
 }
 
 function withoutFortaleza(words: string[]): string[] {
@@ -96,13 +104,15 @@ function findLocality(
   unfinished: boolean,
   localities: Localities,
 ): Locality & { start: number } {
-  const { findBairros, findTowns, states } = localities;
-  const bairro = findPhrase(words, (phrase, atEnd) => {
-    const { exact, close } = findBairros(phrase, unfinished && atEnd);
-    return exact.length > 0 ? exact : close;
-  });
+  const { bairros, towns, states } = localities;
+  const isLoose = findPhrase(words, bairros.exact).found.length === 0;
+  const bairro = findPhrase(words, (phrase, atEnd) =>
+    isLoose
+      ? bairros.close(phrase, unfinished && atEnd && !states.has(phrase.join()))
+      : bairros.exact(phrase),
+  );
   const town = findPhrase(words, (phrase, atEnd) =>
-    atEnd ? findTowns(phrase).exact.filter((t) => !isFortaleza(t)) : [],
+    atEnd ? towns.exact(phrase).filter((t) => !isFortaleza(t)) : [],
   );
 
   // "Bom Jardim" is our bairro, unless a state follows it.

@@ -5,7 +5,7 @@ import type { Bairros } from "../bairros";
 import { closestTo, flatMeters, indexByBox, metersToClosest, toPosition } from "../geometry";
 import type { Street } from "../map-index";
 import type { MunicipalityFinder } from "../municipality";
-import { cornersOf, stepsOf } from "../street-shape";
+import { cornersOf, landmarksOf, stepsOf } from "../street-shape";
 import { placeNumber } from "./house-number";
 import { indexByName, type NameMatch } from "./name-index";
 import type { Corner, Reading } from "./read-query";
@@ -20,7 +20,7 @@ export type Candidate = {
   score: number;
 };
 
-const STREETS_TRIED = 12;
+const STREETS_TRIED = 8;
 const CORNER_METERS = 45;
 /** People often name the bairro next door. */
 const NEXT_DOOR_METERS = 2500;
@@ -43,21 +43,19 @@ export function createStreetSearch(
     unfinished: boolean,
     near: Position[] = [],
   ): NameMatch<Street>[] {
-    const nearby = new Set(
-      near.slice(0, 4).flatMap((centre) => streetsAround(centre, NEXT_DOOR_METERS)),
-    );
-    const closeBy = new Set(
-      near.slice(0, 4).flatMap((centre) => streetsAround(centre, NEXT_DOOR_METERS / 3)),
-    );
-    return findByName(toName(words), unfinished)
-      .map((match) => ({
-        match,
-        rank:
-          match.score +
-          size(match.item) +
-          0.3 * Number(nearby.has(match.item)) +
-          0.1 * Number(closeBy.has(match.item)),
-      }))
+    const matches = findByName(toName(words), unfinished);
+    if (matches.length <= STREETS_TRIED) return matches;
+    const remoteness = (street: Street) =>
+      near.length === 0
+        ? 0
+        : Math.min(
+            2,
+            ...landmarksOf(street).map((spot) => metersToClosest(spot, near) / NEXT_DOOR_METERS),
+          );
+    const rank = ({ item, score }: NameMatch<Street>) =>
+      score + size(item) - 0.25 * remoteness(item);
+    return matches
+      .map((match) => ({ match, rank: rank(match) }))
       .sort((a, b) => b.rank - a.rank)
       .slice(0, STREETS_TRIED)
       .map(({ match }) => match);

@@ -1,4 +1,4 @@
-import { round } from "es-toolkit";
+import { round, sortBy } from "es-toolkit";
 import { walkLine } from "../geometry";
 import type { Road } from "../map-index";
 import { createGraph, quickestRoutes, type Graph } from "../router/graph";
@@ -8,8 +8,13 @@ import type { Way } from "./read-osm";
 
 export function buildRoads(ways: Way[]): Road[] {
   const drivable = ways.filter(({ tags }) => speedOn(tags) > 0);
-  const junctions = numberJunctions(drivable);
+  const junctions = numberJunctions(sortBy(drivable, [cellOf]));
   return largestNetwork(drivable.flatMap((way) => splitAtJunctions(way, junctions)));
+}
+
+/** Junctions that are close on the ground get close numbers, which keeps a search in the CPU's cache. */
+function cellOf({ line: [[lat, lon] = [0, 0]] }: Way): number {
+  return Math.round(lat * 100) + lon;
 }
 
 function speedOn(tags: Tags): number {

@@ -8,34 +8,49 @@ export type Graph = ReturnType<typeof createGraph>;
 
 /** Each junction's exits lie together in flat arrays, from `firstExit[junction]` on. */
 export function createGraph(roads: Pick<Road, "from" | "to" | "oneWay" | keyof Cost>[]) {
-  const exits = roads
-    .flatMap(({ from, to, oneWay, seconds, meters }) => [
-      { from, to, seconds, meters },
-      ...(oneWay ? [] : [{ from: to, to: from, seconds, meters }]),
-    ])
-    .sort((a, b) => a.from - b.from);
   const size = roads.reduce((most, { from, to }) => Math.max(most, from + 1, to + 1), 0);
-  const firstExit = new Uint32Array(size + 1);
-  for (const { from } of exits) firstExit[from + 1]!++;
+  function forEachExit(visit: (from: number, to: number, cost: Cost) => void) {
+    for (const road of roads) {
+      visit(road.from, road.to, road);
+      if (!road.oneWay) visit(road.to, road.from, road);
+    }
+  }
+
+  // Each entry first marks the end of its junction's exits, and moves down as they are filled in.
+  const firstExit = new Int32Array(size + 1);
+  forEachExit((from) => firstExit[from]!++);
   for (let junction = 0; junction < size; junction++)
     firstExit[junction + 1]! += firstExit[junction]!;
 
+  const count = firstExit[size]!;
+  const [exitTo, exitSeconds, exitMeters] = [
+    new Int32Array(count),
+    new Float32Array(count),
+    new Float32Array(count),
+  ];
+  forEachExit((from, to, { seconds, meters }) => {
+    const exit = --firstExit[from]!;
+    exitTo[exit] = to;
+    exitSeconds[exit] = seconds;
+    exitMeters[exit] = meters;
+  });
   return {
     size,
     firstExit,
-    exitTo: Uint32Array.from(exits, ({ to }) => to),
-    exitSeconds: Float32Array.from(exits, ({ seconds }) => seconds),
-    exitMeters: Float32Array.from(exits, ({ meters }) => meters),
+    exitTo,
+    exitSeconds,
+    exitMeters,
+    queue: new FlatQueue(count + 2, Float64Array, Int32Array),
   };
 }
 
 /** Dijkstra's search. It stops once every target is reached; with none, it covers all that it can. */
 export function quickestRoutes(graph: Graph, starts: Start[], targets: number[] = []) {
-  const { size, firstExit, exitTo, exitSeconds, exitMeters } = graph;
+  const { size, firstExit, exitTo, exitSeconds, exitMeters, queue } = graph;
   const seconds = new Float64Array(size).fill(Infinity);
   const meters = new Float32Array(size);
   const isTarget = new Uint8Array(size);
-  const queue = new FlatQueue<number>();
+  queue.clear();
 
   for (const junction of targets) isTarget[junction] = 1;
   let targetsLeft = new Set(targets).size;
