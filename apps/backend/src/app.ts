@@ -1,35 +1,41 @@
 import { bodyLimit } from "hono/body-limit";
-import { except } from "hono/combine";
 import { compress } from "hono/compress";
-import { etag } from "hono/etag";
-import { watchCatalogue } from "./catalogue/watch-catalogue";
 import { ApiError } from "./http/api-error";
 import { createRouter } from "./http/router";
+import { readToken } from "./middleware/auth";
 import { findClientAddress } from "./middleware/client-address";
 import { answerError } from "./middleware/errors";
+import { noStoreByDefault } from "./middleware/no-store";
 import { logRequests } from "./middleware/request-log";
-import { catalogueRoutes } from "./routes/catalogue.routes";
+import { ROUTE_GROUPS } from "./routes";
 import { serveDocs } from "./routes/docs.routes";
-import { geoRoutes } from "./routes/geo.routes";
-import { healthRoutes } from "./routes/health.routes";
 import type { Services } from "./services";
 
 const MAX_BODY_BYTES = 64 * 1024;
-const SMALL_OR_PREPARED = ["/geocode/*", "/eta", "/health", "/points/*", "/categories"];
+/** The public catalogue compresses its own replies, and the rest are too small to gain. */
+const LONG_REPLIES = [
+  "/me/points",
+  "/moderation/points",
+  "/moderation/reports",
+  "/openapi.json",
+  "/docs/*",
+];
 
 export function createApp(services: Services) {
   const app = createRouter();
-  const catalogue = watchCatalogue(services.db);
 
-  app.use(logRequests(services.logger), findClientAddress(services));
-  app.use(except(SMALL_OR_PREPARED, compress(), etag()));
+  app.use(
+    logRequests(services.logger),
+    noStoreByDefault,
+    findClientAddress(services),
+    readToken(services),
+  );
   app.use(
     bodyLimit({ maxSize: MAX_BODY_BYTES, onError: (c) => new ApiError("too_large").answer(c) }),
   );
+  for (const path of LONG_REPLIES) app.use(path, compress());
 
-  app.route("/", healthRoutes(services));
-  app.route("/", catalogueRoutes(catalogue));
-  app.route("/", geoRoutes(services));
+  for (const routes of ROUTE_GROUPS) app.route("/", routes(services));
   serveDocs(app);
 
   app.notFound((c) => new ApiError("not_found").answer(c));

@@ -4,7 +4,9 @@ import { connect } from "./database/connect";
 import { requireCurrentSchema } from "./database/migrate";
 import { loadAtlas } from "./geo/atlas";
 import { listen } from "./http/listen";
+import { createSmtpMailer } from "./mail/mailer";
 import { onShutdown, runProgram } from "./program";
+import { createServices } from "./services";
 import { readServerSettings } from "./settings";
 
 await runProgram(async () => {
@@ -14,9 +16,15 @@ await runProgram(async () => {
   await requireCurrentSchema(db);
 
   const atlas = await loadAtlas(settings.MAP_DIR);
-  const server = await listen(createApp({ db, atlas, logger, trustProxy: settings.TRUST_PROXY }), {
-    port: settings.PORT,
+  const services = createServices({
+    db,
+    atlas,
+    logger,
+    mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    jwtSecret: settings.JWT_SECRET,
+    trustProxy: settings.TRUST_PROXY,
   });
+  const server = await listen(createApp(services), { port: settings.PORT });
   logger.info({ port: server.port, map: atlas.level }, "listening");
 
   onShutdown(async () => {

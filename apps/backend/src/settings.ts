@@ -11,6 +11,11 @@ const adminSchema = mapSchema.extend({
 });
 
 const serverSchema = adminSchema.extend({
+  JWT_SECRET: z.string("must be a random secret of 32 characters or more").min(32),
+  SMTP_URL: z
+    .string("must be the mail server's address: smtps://user:password@host:465")
+    .regex(/^smtps?:\/\/./),
+  MAIL_FROM: z.string("must be the sender: Ondeixo <mail@example.org>").includes("@"),
   PORT: z.coerce.number("must be a port number").int().min(0).max(65_535).default(3000),
   TRUST_PROXY: z.stringbool("must be true or false").default(false),
   LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),

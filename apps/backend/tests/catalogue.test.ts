@@ -59,9 +59,9 @@ describe("points", () => {
   });
 
   test("for lamps are the nearest 1,000, while a city category comes whole", async () => {
-    const { id, ...lamp } = await addPoint({ ...PAULISTA, category_ids: ["lamps"] });
+    const { id, cursor, ...lamp } = await addPoint({ ...PAULISTA, category_ids: ["lamps"] });
     const home = await addPoint({ name: "Zona de casa", category_ids: ["lamps"] });
-    const glass = { ...home, id: undefined, category_ids: ["glass"] };
+    const glass = { ...home, id: undefined, cursor: undefined, category_ids: ["glass"] };
     await insertPoints(db, [...Array(1100).fill(lamp), ...Array(1100).fill(glass)]).execute();
 
     const lamps = await names("category=lamps&lat=-3.7&lon=-38.5");

@@ -135,7 +135,7 @@ test("an export is safe in a spreadsheet, and imports again without loss", async
   await addPoint({ name: "None", address: "?", note: "Não informado" });
   const essentials = async () =>
     (await stored())
-      .map(({ id, created_at, updated_at, ...point }) => JSON.stringify(point))
+      .map(({ id, cursor, created_at, updated_at, ...point }) => JSON.stringify(point))
       .sort();
   const before = await essentials();
 

@@ -12,7 +12,7 @@ const admin = (...args) => runToEnd("cli/admin.ts", args, env);
 test("the server refuses to start without its settings", async () => {
   const { code, stderr } = await runToEnd("main.ts", [], {});
   expect(code).toBe(1);
-  expect(stderr).toContain("DATABASE_URL is not set");
+  expect(stderr.match(/^\w+/gm)).toEqual(["DATABASE_URL", "JWT_SECRET", "SMTP_URL", "MAIL_FROM"]);
 });
 
 test("an operator migrates, imports into a running server, exports, and stops it cleanly", async () => {

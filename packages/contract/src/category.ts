@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { paragraphs, requiredText, text } from "./fields";
 
 export const GROUPS = ["recyclable", "donation", "hazardous", "other"] as const;
 export type Group = (typeof GROUPS)[number];
@@ -22,5 +23,23 @@ export const categorySchema = z
   })
   .meta({ id: "Category" });
 
+export const categoryContentSchema = categorySchema.omit({ point_count: true });
+
+export const categoryEditSchema = z.object({
+  name_pt: requiredText(40),
+  name_en: requiredText(40),
+  group: z.enum(GROUPS),
+  icon: requiredText(40).default("recycle"),
+  tip_pt: text(100).default(""),
+  tip_en: text(100).default(""),
+  guidance_md: paragraphs(20_000).default(""),
+  guidance_md_en: paragraphs(20_000).default(""),
+});
+
+export const newCategorySchema = categoryEditSchema.extend({ id: categoryIdSchema });
+export const categoryParamSchema = z.object({ id: categoryIdSchema });
+export const categoryOrderSchema = z.object({ ids: z.array(categoryIdSchema).max(500) });
+
+export type CategoryEdit = z.infer<typeof categoryEditSchema>;
 export type Category = z.infer<typeof categorySchema>;
-export type CategoryContent = Omit<Category, "point_count">;
+export type CategoryContent = z.infer<typeof categoryContentSchema>;

@@ -67,6 +67,24 @@ export const pointSchema = z
   })
   .meta({ id: "Point" });
 
+/** A point as its owner or a moderator sees it. */
+export const ownPointSchema = pointSchema
+  .extend({ owner_uid: z.string().nullable(), reject_reason: z.string().nullable() })
+  .meta({ id: "OwnPoint" });
+
+export const versionSchema = z.object({
+  version: z.int32(problem("required")).describe("The version that was read"),
+});
+
+export const pointEditSchema = pointInputSchema.extend(versionSchema.shape);
+
+export const duplicatesQuerySchema = positionQuerySchema.extend({
+  categories: z
+    .string()
+    .transform((ids) => ids.split(","))
+    .describe("Ids, separated by commas"),
+});
+
 const orBlank = <T extends z.ZodType>(schema: T) =>
   z.preprocess((value) => value || undefined, schema.optional());
 
@@ -87,3 +105,5 @@ export type PointInput = z.infer<typeof pointInputSchema>;
 export type Provenance = z.infer<typeof provenanceSchema>;
 export type Point = z.infer<typeof pointSchema>;
 export type PointsQuery = z.infer<typeof pointsQuerySchema>;
+export type OwnPoint = z.infer<typeof ownPointSchema>;
+export type PointEdit = z.infer<typeof pointEditSchema>;

@@ -8,6 +8,8 @@ export * from "./local-time";
 export * from "./open-state";
 export * from "./phone";
 export * from "./polygon";
+export * from "./review";
+export * from "./schedules";
 export * from "./service-area";
 export * from "./source-age";
 export * from "./text";

@@ -24,6 +24,11 @@ export type LocalTime = {
   minutes: number;
 };
 
+/** The date in Fortaleza, as YYYY-MM-DD. */
+export function fortalezaDate(instant: Date): string {
+  return new Date(instant.getTime() + FORTALEZA_UTC_OFFSET * HOUR_MS).toISOString().slice(0, 10);
+}
+
 /** What a wall clock in that state shows, whatever zone the device is set to. */
 export function localTime(instant: Date, state = "CE"): LocalTime {
   const offset = OTHER_UTC_OFFSETS[state] ?? FORTALEZA_UTC_OFFSET;

@@ -3,13 +3,11 @@ import { listApprovedPoints } from "../controllers/points.controller";
 import type { Db } from "../database/schema";
 import { createSnapshot, type Snapshot } from "./snapshot";
 
-export type Catalogue = () => Promise<Snapshot>;
-
 /**
  * Keeps the public catalogue in memory. Every call checks the database's revision tag, so a change
  * made by another server or by an import shows at once.
  */
-export function watchCatalogue(db: Db): Catalogue {
+export function watchCatalogue(db: Db): () => Promise<Snapshot> {
   let current: { tag: string; snapshot: Promise<Snapshot> } | undefined;
 
   async function load(tag: string): Promise<Snapshot> {

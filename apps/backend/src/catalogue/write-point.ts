@@ -1,6 +1,7 @@
 import type { CategoryContent, PointInput } from "@ondeixo/contract";
 import { isOfferedIn, type Municipality } from "@ondeixo/rules";
 import { sql, type Insertable } from "kysely";
+import { OWN_COLUMNS } from "../controllers/points.controller";
 import type { Db, Tables } from "../database/schema";
 import type { Atlas } from "../geo/atlas";
 import { ApiError } from "../http/api-error";
@@ -10,13 +11,10 @@ export type PointValues = Omit<Insertable<Tables["points"]>, "hours"> & Pick<Poi
 /** Adds the city and state of the coordinates, and refuses categories that are not offered there. */
 export function placePoint<T extends PointInput>(
   input: T,
-  categories: CategoryContent[],
+  categories: Pick<CategoryContent, "id" | "nationwide">[],
   atlas: Atlas,
 ): T & Municipality {
   const chosen = categories.filter(({ id }) => input.category_ids.includes(id));
-  if (chosen.length < input.category_ids.length) {
-    throw new ApiError("invalid_input", { category_ids: "category_unknown" });
-  }
   const municipality = atlas.municipalityAt(input);
   if (!municipality) throw new ApiError("outside_brazil");
   if (!chosen.every((category) => isOfferedIn(municipality, category))) {
@@ -30,13 +28,13 @@ export function insertPoints(db: Db, points: PointValues[]) {
   return db.insertInto("points").values(rows);
 }
 
-/** Matches no row when someone else has changed the point since `seen` was read. */
-export function updatePoint(
+/** Refuses when someone else has changed the point since `seen` was read. */
+export async function updatePoint(
   db: Db,
   seen: { id: string; version: number },
   changes: Partial<PointValues>,
 ) {
-  return db
+  const updated = await db
     .updateTable("points")
     .set({
       ...changes,
@@ -45,5 +43,9 @@ export function updatePoint(
       updated_at: sql`now()`,
     })
     .where("id", "=", seen.id)
-    .where("version", "=", seen.version);
+    .where("version", "=", seen.version)
+    .returning(OWN_COLUMNS)
+    .executeTakeFirst();
+  if (!updated) throw new ApiError("stale_version");
+  return updated;
 }

@@ -1,16 +1,18 @@
 import { Command, InvalidArgumentError } from "commander";
+import { formatDistanceToNow } from "date-fns/formatDistanceToNow";
 import { resolve } from "node:path";
 import { exportPoints } from "../catalogue/export-points";
 import { importPoints, type ImportOptions } from "../catalogue/import/import-points";
 import { formatReport } from "../catalogue/import/report";
 import type { Assignment } from "../catalogue/import/select-rows";
+import { grantModerator } from "../controllers/accounts.controller";
 import { connect } from "../database/connect";
 import { migrate, requireCurrentSchema } from "../database/migrate";
 import type { Db } from "../database/schema";
 import { loadAtlas } from "../geo/atlas";
 import { buildMapIndex } from "../geo/import/import-map";
 import { writeMapIndex } from "../geo/map-index";
-import { runProgram } from "../program";
+import { UsageError, runProgram } from "../program";
 import { readAdminSettings, readMapFolder } from "../settings";
 
 const program = new Command("admin").description("Looks after Ondeixo's data.");
@@ -67,6 +69,23 @@ program
       `Wrote ${index.streets.length} streets and ${index.roads.length} stretches of road to ${folder}.`,
     );
     console.log("A server uses them from its next start.");
+  });
+
+program
+  .command("grant-moderator")
+  .description("make an account a moderator")
+  .argument("<email>")
+  .action(async (email: string) => {
+    const user = await migrated((db) => grantModerator(db, email));
+    if (!user)
+      throw new UsageError(`No account has the address ${email}. Sign up in the app first.`);
+    const age = formatDistanceToNow(user.created_at);
+    console.log(
+      `${user.display_name} <${user.email}>, whose account is ${age} old, is now a moderator.`,
+    );
+    console.log(
+      "Sign-up does not prove an address, so check with them that the account is theirs.",
+    );
   });
 
 await runProgram(async () => void (await program.parseAsync()));

@@ -4,7 +4,9 @@ import type { Db, Tables } from "./schema";
 
 const CONNECT_TIMEOUT_MS = 5000;
 
-export function connect(url: string): Db {
+export type Database = Db & { pool: pg.Pool };
+
+export function connect(url: string): Database {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
   types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => new Date(text).toISOString());
@@ -19,5 +21,5 @@ export function connect(url: string): Db {
   const ignore = () => {};
   pool.on("error", ignore).on("connect", (client) => client.on("error", ignore));
 
-  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  return Object.assign(new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) }), { pool });
 }

@@ -1,6 +1,13 @@
-import type { CategoryContent, Point, PointInput, Provenance } from "@ondeixo/contract";
+import type {
+  CategoryContent,
+  Point,
+  PointInput,
+  ProblemInput,
+  Provenance,
+  User,
+} from "@ondeixo/contract";
 import type { HoursEntry, Municipality } from "@ondeixo/rules";
-import type { Generated, JSONColumnType, Kysely } from "kysely";
+import type { Generated, GeneratedAlways, JSONColumnType, Kysely } from "kysely";
 
 type CategoriesTable = CategoryContent & {
   /** Set once a moderator rewrites the text, after which releases leave it alone. */
@@ -13,6 +20,9 @@ type PointsTable = Omit<PointInput, "hours"> &
     id: Generated<string>;
     hours: JSONColumnType<HoursEntry[]>;
     status: Point["status"];
+    owner_uid: string | null;
+    reject_reason: string | null;
+    cursor: GeneratedAlways<number>;
     version: Generated<number>;
     created_at: Generated<string>;
     updated_at: Generated<string>;
@@ -26,12 +36,33 @@ type ImportedRowsTable = {
   fields: JSONColumnType<PointInput & Provenance>;
 };
 
+type UsersTable = Omit<User, "uid" | "is_moderator"> & {
+  uid: Generated<string>;
+  is_moderator: Generated<boolean>;
+  password_hash: string;
+  created_at: Generated<string>;
+};
+
+type ProblemReportsTable = ProblemInput & {
+  id: string;
+  point_id: string;
+  reporter_uid: string | null;
+  resolved: Generated<boolean>;
+  created_at: Generated<string>;
+  cursor: GeneratedAlways<number>;
+};
+
 export type Tables = {
   categories: CategoriesTable;
   seeded_categories: { id: string };
   points: PointsTable;
   imported_rows: ImportedRowsTable;
   catalogue_revision: { tag: string };
+  problem_reports: ProblemReportsTable;
+  users: UsersTable;
+  sign_ins: { id: Generated<string>; uid: string; expires_at: string };
+  refresh_tokens: { hash: string; sign_in_id: string; used_at: string | null };
+  reset_codes: { hash: string; uid: string; expires_at: string };
 };
 
 /** The database, or a transaction on it. */

@@ -1,5 +1,5 @@
 import { OpenAPIHono } from "@hono/zod-openapi";
-import { errorSchema, fieldProblems } from "@ondeixo/contract";
+import { errorSchema, fieldProblems, idParamSchema } from "@ondeixo/contract";
 import type { z } from "zod";
 import { ApiError } from "./api-error";
 
@@ -24,3 +24,17 @@ export const answers = <T extends z.ZodType>(schema: T) => ({
   200: json(schema, "OK"),
   ...failure,
 });
+
+export const creates = <T extends z.ZodType>(schema: T) => ({
+  201: json(schema, "Created"),
+  ...failure,
+});
+
+export const answersNothing = { 204: { description: "Done" }, ...failure };
+
+/** Without `required`, a request with no body would skip validation. */
+export const jsonBody = <T extends z.ZodType>(schema: T) => ({
+  body: { ...json(schema, "JSON"), required: true },
+});
+
+export const byId = { params: idParamSchema };

@@ -10,3 +10,14 @@ export const byDefault = (value: number | boolean | string) => (column: Column) 
 
 export const oneOf = (name: string, values: string[]) => (column: Column) =>
   column.notNull().check(sql`${sql.ref(name)} in (${sql.join(values.map((v) => sql.lit(v)))})`);
+
+/** Numbers the rows in order, for paging. */
+export const counting = (column: Column) => column.generatedAlwaysAsIdentity();
+
+/** The row goes when its parent does. */
+export const belongsTo = (parent: string) => (column: Column) =>
+  column.notNull().references(parent).onDelete("cascade");
+
+/** The row stays when the other goes. */
+export const mentions = (other: string) => (column: Column) =>
+  column.references(other).onDelete("set null");

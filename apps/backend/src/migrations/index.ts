@@ -1,8 +1,12 @@
 import type { Migration } from "kysely";
 import * as createCatalogue from "./001-create-catalogue";
 import * as trackCatalogueRevision from "./002-track-catalogue-revision";
+import * as createAccounts from "./003-create-accounts";
+import * as acceptContributions from "./004-accept-contributions";
 
 export const migrations: Record<string, Migration> = {
   "001-create-catalogue": createCatalogue,
   "002-track-catalogue-revision": trackCatalogueRevision,
+  "003-create-accounts": createAccounts,
+  "004-accept-contributions": acceptContributions,
 };

@@ -7,10 +7,11 @@ import {
   type Category,
   type Point,
 } from "@ondeixo/contract";
-import type { Catalogue } from "../catalogue/watch-catalogue";
+import { watchCatalogue } from "../catalogue/watch-catalogue";
 import { orNotFound } from "../http/api-error";
 import { sendPrepared } from "../http/prepared-json";
 import { answers, createRouter } from "../http/router";
+import type { Services } from "../services";
 
 const tags = ["Catalogue"];
 
@@ -43,7 +44,8 @@ const getPoint = createRoute({
   responses: answers(pointSchema),
 });
 
-export function catalogueRoutes(catalogue: Catalogue) {
+export function catalogueRoutes({ db }: Services) {
+  const catalogue = watchCatalogue(db);
   return createRouter()
     .openapi(listCategories, async (c) => {
       const snapshot = await catalogue();

@@ -17,6 +17,10 @@ const PAGE = `<!doctype html>
 export function serveDocs(app: OpenAPIHono): void {
   const root = dirname(createRequire(import.meta.url).resolve("swagger-ui-dist/package.json"));
 
+  app.openAPIRegistry.registerComponent("securitySchemes", "bearer", {
+    type: "http",
+    scheme: "bearer",
+  });
   app.doc31("/openapi.json", { openapi: "3.1.0", info: { title: "Ondeixo API", version } });
   app.get("/docs", (c) => c.html(PAGE));
   for (const file of ["swagger-ui.css", "swagger-ui-bundle.js"]) {

@@ -1,12 +1,17 @@
 import { pointInputSchema } from "@ondeixo/contract";
 import { CATEGORIES } from "@ondeixo/guide";
 import { once } from "es-toolkit";
+import { randomUUID } from "node:crypto";
 import { pino } from "pino";
 import { createApp } from "../../src/app";
 import { insertPoints, placePoint, type PointValues } from "../../src/catalogue/write-point";
+import { grantModerator, signUp } from "../../src/controllers/accounts.controller";
 import { loadAtlas } from "../../src/geo/atlas";
-import type { Services } from "../../src/services";
+import { createSmtpMailer } from "../../src/mail/mailer";
+import { createServices, type Services } from "../../src/services";
 import { createScratchDatabase } from "./database";
+import { SERVER_SETTINGS } from "./programs";
+import { startMailCatcher } from "./smtp";
 
 const basicAtlas = once(() => loadAtlas());
 
@@ -25,10 +30,20 @@ export const SAMPLE_POINT = {
 export async function createTestBackend(overrides: Partial<Services> = {}) {
   const database = await createScratchDatabase();
   const logs: string[] = [];
+  const smtp = await startMailCatcher();
+  const time = {
+    offset: 0,
+    set: (instant: string) => void (time.offset = Date.parse(instant) - Date.now()),
+  };
   const services: Services = {
-    db: database.db,
-    atlas: overrides.atlas ?? (await basicAtlas()),
-    logger: pino({}, { write: (line) => void logs.push(line) }),
+    ...createServices({
+      db: database.db,
+      atlas: overrides.atlas ?? (await basicAtlas()),
+      logger: pino({}, { write: (line) => void logs.push(line) }),
+      mailer: createSmtpMailer(smtp.url, SERVER_SETTINGS.MAIL_FROM),
+      jwtSecret: SERVER_SETTINGS.JWT_SECRET,
+    }),
+    clock: () => new Date(Date.now() + time.offset),
     ...overrides,
   };
   const app = createApp(services);
@@ -59,7 +74,36 @@ export async function createTestBackend(overrides: Partial<Services> = {}) {
       .executeTakeFirstOrThrow();
   }
 
-  return { ...services, services, database, app, logs, call, addPoint, stop: database.drop };
+  /** Signs a new person up. Their `call` carries their token. */
+  async function addPerson({ moderator = false, name = "Pessoa de Teste" } = {}) {
+    const credentials = { email: `${randomUUID()}@example.org`, password: randomUUID() };
+    const signedIn = await signUp(services, { ...credentials, display_name: name });
+    if (moderator) await grantModerator(services.db, credentials.email);
+    const Authorization = `Bearer ${signedIn.access_token}`;
+    const callAs: typeof call = (method, path, body, headers) =>
+      call(method, path, body, { Authorization, ...headers });
+    return { ...credentials, ...signedIn, call: callAs };
+  }
+
+  const mailTo = (address: string) => smtp.inbox.filter(({ recipient }) => recipient === address);
+  const stop = () => smtp.stop().then(database.drop);
+  return {
+    ...services,
+    services,
+    database,
+    smtp,
+    app,
+    logs,
+    time,
+    call,
+    addPoint,
+    addPerson,
+    mailTo,
+    stop,
+  };
 }
+
+/** The code in a reset or invite e-mail. */
+export const codeIn = (mail?: { text?: string }) => /^[A-Z\d]{10}$/m.exec(mail?.text ?? "")?.[0];
 
 export type TestBackend = Awaited<ReturnType<typeof createTestBackend>>;

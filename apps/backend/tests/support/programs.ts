@@ -1,4 +1,5 @@
 import { execFile, spawn } from "node:child_process";
+import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { createInterface } from "node:readline";
 import { fileURLToPath } from "node:url";
@@ -8,6 +9,13 @@ const source = (path: string) => [
   "tsx",
   fileURLToPath(new URL(`../../src/${path}`, import.meta.url)),
 ];
+
+export const SERVER_SETTINGS = {
+  PORT: "0",
+  JWT_SECRET: randomUUID(),
+  SMTP_URL: "smtp://127.0.0.1:1",
+  MAIL_FROM: "Ondeixo <ondeixo@example.org>",
+};
 
 /** Runs one of the backend's entry points to its end, with only the given settings. */
 export function runToEnd(path: string, args: string[], env: Record<string, string>) {
@@ -26,7 +34,7 @@ export async function startServerProcess(
   settings: Record<string, string>,
   command = source("main.ts"),
 ) {
-  const env = { PORT: "0", ...settings };
+  const env = { ...SERVER_SETTINGS, ...settings };
   const child = spawn(process.execPath, command, { env, stdio: ["ignore", "pipe", "inherit"] });
   const exited = once(child, "exit");
   const [firstLine] = await once(createInterface(child.stdout), "line");

@@ -73,7 +73,7 @@ async function addPoints(tx: Db, steps: Step[]): Promise<void> {
 async function updatePoints(tx: Db, steps: Step[]): Promise<void> {
   for (const step of steps) {
     if (step.outcome !== "updated") continue;
-    await updatePoint(tx, step.point, step.changes).execute();
+    await updatePoint(tx, step.point, step.changes);
     await tx
       .updateTable("imported_rows")
       .set({ fields: JSON.stringify(step.fields) })

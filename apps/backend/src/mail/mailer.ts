@@ -1,0 +1,21 @@
+import { withTimeout } from "es-toolkit";
+import { Socket } from "node:net";
+import { createTransport } from "nodemailer";
+
+export type Letter = { subject: string; text: string; html: string };
+export type Mailer = (message: Letter & { to: string }) => Promise<void>;
+
+/** In all, which leaves time to answer before the app gives up at 15 seconds. */
+const TIMEOUT_MS = 10_000;
+
+export function createSmtpMailer(url: string, from: string): Mailer {
+  return async (message) => {
+    // With a socket of our own, a send that runs out of time really stops and cannot arrive later.
+    const socket = new Socket().on("error", () => {});
+    const transport = createTransport({ url, socket });
+    await withTimeout(() => transport.sendMail({ from, ...message }), TIMEOUT_MS).catch((error) => {
+      socket.destroy();
+      throw error;
+    });
+  };
+}
