@@ -1,34 +1,25 @@
-import { importPoints } from "@ondeixo/backend/catalogue/import/import-points";
-import { formatReport } from "@ondeixo/backend/catalogue/import/report";
-import { loadAtlas } from "@ondeixo/backend/geo/atlas";
 import { listen } from "@ondeixo/backend/http/listen";
-import { CATALOGUE_FILE } from "@ondeixo/backend/paths";
 import { onShutdown, runProgram } from "@ondeixo/backend/program";
-import { readMapFolder } from "@ondeixo/backend/settings";
+import { startMailCatcher } from "@ondeixo/backend/testing/smtp";
 import { once } from "node:events";
 import { networkInterfaces } from "node:os";
-import { pino } from "pino";
 import { createDevApi } from "./api";
 import { openDevDatabase } from "./database";
 import { spawnExpo } from "./expo";
 import { freePort } from "./ports";
+import { createDevServices } from "./services";
+import { ROLES, TEST_PASSWORD, emailOf } from "./test-logins";
 
 await runProgram(async () => {
   const forPhone = process.argv.includes("--phone");
-  const { BASEMAP_FILE, DEV_DATABASE, LOG_LEVEL } = process.env;
+  const { BASEMAP_FILE, DEV_DATABASE } = process.env;
   const ports = { api: await freePort("PORT", 3000), app: await freePort("APP_PORT", 8081) };
   const apiUrl = `http://${forPhone ? addressOnNetwork() : "127.0.0.1"}:${ports.api}`;
 
   const { db, printableUrl } = await openDevDatabase(DEV_DATABASE || "ondeixo_dev");
-  const services = {
-    db,
-    atlas: await loadAtlas(readMapFolder(process.env)),
-    logger: pino({ level: LOG_LEVEL || "warn" }),
-  };
-  const catalogue = await importPoints(services, CATALOGUE_FILE, {
-    skipInvalid: true,
-  });
-  const api = await listen(createDevApi(services, ports.app, BASEMAP_FILE), {
+  const mail = await startMailCatcher();
+  const services = await createDevServices(db, mail.url);
+  const api = await listen(createDevApi(services, mail.inbox, ports.app, BASEMAP_FILE), {
     port: ports.api,
     host: forPhone ? "0.0.0.0" : "127.0.0.1",
   });
@@ -58,12 +49,15 @@ Ondeixo is running. Ctrl-C stops it.
   API        ${apiUrl}/docs
   Map data   ${services.atlas.level}
   Database   ${printableUrl}
-  Catalogue  ${formatReport(catalogue).split("\n").at(-1)}
+  Inbox      ${apiUrl}/inbox
+  Logins     ${ROLES.map(emailOf).join(", ")}
+  Password   ${TEST_PASSWORD}
 `);
 
   onShutdown(async () => void bundler.kill());
   const [code] = await once(bundler, "exit");
   await api.close();
+  await mail.stop();
   await db.destroy();
   process.exitCode = bundler.killed ? 0 : code;
 });

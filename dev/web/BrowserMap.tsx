@@ -34,6 +34,8 @@ export function BrowserMap(props: MapViewProps & { basemapUrl?: string }) {
     }),
   );
   const pressPin = useEffectEvent((pin: MapPin) => props.onPinPress?.(pin));
+  const pick = useEffectEvent(({ lat, lng }: L.LatLng) => props.onPick?.({ lat, lon: lng }));
+  const draggable = props.onPick !== undefined;
   const show = useEffectEvent(({ south, west, north, east }: Bounds) =>
     map?.fitBounds(L.latLngBounds([south, west], [north, east]), {
       paddingTopLeft: [0, inset.top + PIN_HEIGHT],
@@ -43,14 +45,19 @@ export function BrowserMap(props: MapViewProps & { basemapUrl?: string }) {
   );
 
   useEffect(() => void map?.on("moveend", () => reportBounds(map.getBounds())), [map]);
+  useEffect(() => void map?.on("click", ({ latlng }) => pick(latlng)), [map]);
   useEffect(() => void show(focus), [map, focus]);
   useEffect(() => map && drawBaseLayer(map, theme, basemapUrl), [map, theme, basemapUrl]);
   useEffect(() => {
     if (!map) return;
-    const markers = pins.map((pin) => pinMarker(pin).on("click keypress", () => pressPin(pin)));
+    const markers = pins.map((pin) =>
+      pinMarker(pin, draggable)
+        .on("click keypress", () => pressPin(pin))
+        .on("dragend", ({ target }) => pick(target.getLatLng())),
+    );
     const layer = L.layerGroup(origin ? [originMarker(origin), ...markers] : markers).addTo(map);
     return () => void layer.remove();
-  }, [map, pins, origin]);
+  }, [map, pins, origin, draggable]);
 
   const variables = {
     "--land": theme.map.land,

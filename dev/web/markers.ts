@@ -3,7 +3,10 @@ import mark from "@ondeixo/mobile/mark";
 import type { Position } from "@ondeixo/rules";
 import * as L from "leaflet";
 
-export function pinMarker({ lat, lon, label, color, count, faded }: MapPin): L.Marker {
+export function pinMarker(
+  { lat, lon, label, color, count, faded }: MapPin,
+  draggable: boolean,
+): L.Marker {
   const html = count
     ? `<span class="map-cluster" style="background:${color}">${count}</span>`
     : `<svg width="38" height="38" viewBox="${mark.viewBox}">
@@ -16,7 +19,12 @@ export function pinMarker({ lat, lon, label, color, count, faded }: MapPin): L.M
     iconSize: [48, 48],
     iconAnchor: [24, count ? 24 : 46],
   });
-  const marker = L.marker([lat, lon], { icon, opacity: faded ? 0.5 : 1, autoPanOnFocus: false });
+  const marker = L.marker([lat, lon], {
+    icon,
+    draggable,
+    opacity: faded ? 0.5 : 1,
+    autoPanOnFocus: false,
+  });
   return marker.on("add", () => marker.getElement()?.setAttribute("aria-label", label));
 }
 

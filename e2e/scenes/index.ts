@@ -1,4 +1,5 @@
+import { accountScenes } from "./accounts";
 import { finderScenes } from "./finder";
 import { guideScenes } from "./guide";
 
-export const SCENES = [...finderScenes, ...guideScenes];
+export const SCENES = [...finderScenes, ...guideScenes, ...accountScenes];

@@ -2,6 +2,7 @@ import { chunk } from "es-toolkit";
 import { parseArgs } from "node:util";
 import { fromRoot } from "../../dev/server/expo";
 import { SCENES } from "../scenes";
+import { addSamples } from "../scenes/samples";
 import { playScene, type Look, type Scene } from "../scenes/scene";
 import exportApp from "../support/export-app";
 import { startSite } from "../support/site";
@@ -35,6 +36,7 @@ const { values } = parseArgs({
 await exportApp();
 const site = await startSite();
 try {
+  await addSamples(site);
   for (const batch of chunk(values.scenes ? forReview(values.scenes) : forReadme(), 4)) {
     await Promise.all(batch.map((shoot) => shoot()));
     for (const fault of await site.closePhones()) console.error(fault);

@@ -1,3 +1,4 @@
+import type { SignedIn } from "@ondeixo/contract";
 import type { Position } from "@ondeixo/rules";
 import type { Browser, BrowserContextOptions, Page } from "playwright-core";
 
@@ -8,6 +9,7 @@ export type PhoneOptions = BrowserContextOptions & {
   position?: Position | null;
   /** Fortaleza's date and time, such as "2027-01-11T10:00". */
   time?: string;
+  signedIn?: SignedIn;
   /** Runs before the app loads. */
   prepare?: (page: Page) => Promise<unknown>;
 };
@@ -18,13 +20,17 @@ export async function openPhone(
   options: PhoneOptions,
   faults: string[],
 ): Promise<Page> {
-  const { position = ALDEOTA, time, prepare, ...overrides } = options;
+  const { position = ALDEOTA, time, signedIn, prepare, ...overrides } = options;
+  const localStorage = signedIn
+    ? [{ name: "ondeixo.sign-in", value: JSON.stringify(signedIn) }]
+    : [];
   const context = await browser.newContext({
     baseURL: url.origin,
     viewport: { width: 360, height: 740 },
     locale: "en-GB",
     permissions: position ? ["geolocation"] : [],
     geolocation: position ? { latitude: position.lat, longitude: position.lon } : undefined,
+    storageState: { cookies: [], origins: [{ origin: url.origin, localStorage }] },
     ...overrides,
   });
   context.setDefaultTimeout(20_000);

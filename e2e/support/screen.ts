@@ -17,3 +17,6 @@ export const text = (within: Within, content: Name) =>
 
 export const pointCards = (within: Within) =>
   within.getByTestId("point-card").filter({ visible: true });
+
+export const field = (within: Within, label: string) =>
+  within.getByLabel(label, { exact: true }).filter({ visible: true });

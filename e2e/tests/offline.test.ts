@@ -14,7 +14,7 @@ async function startOnceWithSignal() {
   return page;
 }
 
-test("acceptance check 11: in airplane mode Paper reopens from the cache, with the banner", async () => {
+test("acceptance check 11: in airplane mode Paper reopens from the cache, with the banner, and Add is disabled", async () => {
   const page = await site.open("/");
   await button(page, /^Paper,/).click();
   await choice(page, "List").click();
@@ -25,6 +25,9 @@ test("acceptance check 11: in airplane mode Paper reopens from the cache, with t
   await button(page, /^Paper,/).click();
   await expectText(page, "Ecoponto do Mar");
   await expectText(page, BANNER);
+
+  await choice(page, "Map").click();
+  expect(await button(page, "Add · You're offline").isDisabled()).toBe(true);
 
   await page.context().setOffline(false);
   await expectCount(text(page, BANNER), 0);

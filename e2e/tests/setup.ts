@@ -1,5 +1,5 @@
 import { afterAll, afterEach, expect } from "vitest";
-import { pointCards, text } from "../support/screen";
+import { button, field, pointCards, text } from "../support/screen";
 import { startSite } from "../support/site";
 
 /** A site for one test file. Each test fails on a console error or a request to another host. */
@@ -18,3 +18,9 @@ export const expectCount = (locator, count) =>
 
 export const listedNames = async (within) =>
   (await pointCards(within).allInnerTexts()).map((card) => card.split("\n")[0]);
+
+export async function signIn(page, { email, password }) {
+  await field(page, "E-mail").fill(email);
+  await field(page, "Password").fill(password);
+  await button(page, "Sign in").click();
+}

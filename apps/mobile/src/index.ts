@@ -1,3 +1,3 @@
 export { App } from "./App";
-export type { Bounds, MapPin, MapViewProps, Platform } from "./lib/platform";
+export type { Bounds, MapPin, MapViewProps, Platform, TokenStore } from "./lib/platform";
 export { FONTS, useAppTheme, type AppTheme } from "./lib/theme";

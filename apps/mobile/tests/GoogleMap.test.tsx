@@ -40,3 +40,14 @@ test("it reports a pressed pin and the bounds in view", () => {
   expect(onPinPress).toHaveBeenCalledWith(pin);
   expect(onBoundsChange).toHaveBeenCalledWith(focus);
 });
+
+test("it reports a position picked by a tap or a drag", () => {
+  const onPick = jest.fn();
+  const { map, markers } = showMap({ onPick });
+  fireEvent.press(map, { nativeEvent: { coordinate: { latitude: 1, longitude: 2 } } });
+  fireEvent(markers[0], "dragEnd", { nativeEvent: { coordinate: { latitude: 3, longitude: 4 } } });
+  expect(onPick.mock.calls.flat()).toEqual([
+    { lat: 1, lon: 2 },
+    { lat: 3, lon: 4 },
+  ]);
+});

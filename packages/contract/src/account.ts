@@ -2,6 +2,7 @@ import { z } from "zod";
 import { problem, requiredText, text } from "./fields";
 
 export const languageSchema = z.enum(["pt", "en"]);
+export const LOCALES = { pt: "pt-BR", en: "en-GB" };
 
 export const email = text(254).toLowerCase().regex(z.regexes.email, problem("email_invalid"));
 

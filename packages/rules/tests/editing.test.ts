@@ -44,13 +44,11 @@ test("a night shift is stored as two entries and edited as one", () => {
 });
 
 test("opening hours in the editor and saving them changes nothing", () => {
-  const entry = fc
-    .tuple(fc.nat(6), fc.nat(3), fc.nat(3))
-    .map(([weekday, start, length]) => ({
-      weekday,
-      opens: toClock(start * 360),
-      closes: toClock(Math.min(4, start + 1 + length) * 360),
-    }));
+  const entry = fc.tuple(fc.nat(6), fc.nat(3), fc.nat(3)).map(([weekday, start, length]) => ({
+    weekday,
+    opens: toClock(start * 360),
+    closes: toClock(Math.min(4, start + 1 + length) * 360),
+  }));
   fc.assert(
     fc.property(fc.array(entry, { maxLength: 9 }), (hours) => {
       fc.pre(!hoursOverlap(hours));

@@ -1,10 +1,8 @@
-import type { Language } from "@ondeixo/contract";
+import { LOCALES, type Language } from "@ondeixo/contract";
 import { html } from "hono/html";
 import type { Letter } from "./mailer";
 
 type Html = ReturnType<typeof html>;
-
-export const LOCALES = { pt: "pt-BR", en: "en-GB" };
 
 /** Hono's `html` escapes every value, so people's text stays text. */
 export function page(language: Language, title: string, body: Html, footnote: string): string {

@@ -1,10 +1,10 @@
-import { NotFoundCard } from "../components/RetryCard";
+import { DeadEndCard } from "../components/RetryCard";
 import { Screen } from "../components/Screen";
 
 export default function NotFoundRoute() {
   return (
     <Screen title="Ondeixo">
-      <NotFoundCard />
+      <DeadEndCard />
     </Screen>
   );
 }

@@ -14,7 +14,7 @@ type ChipProps = TouchableProps & {
   checked?: boolean;
 };
 
-export function Chip({ label, icon, tone = "brand", checked, ...props }: ChipProps) {
+export function Chip({ label, icon, tone = "brand", checked, style, ...props }: ChipProps) {
   const { colors, tones } = useAppTheme();
   const { soft, ink } = tones[tone];
   const color = checked === false ? colors.onSurface : ink;
@@ -28,7 +28,7 @@ export function Chip({ label, icon, tone = "brand", checked, ...props }: ChipPro
     <Touchable
       role={checked === undefined ? "button" : "checkbox"}
       aria-checked={checked}
-      style={[styles.chip, ground]}
+      style={[styles.chip, ground, style]}
       {...props}
     >
       {shownIcon && <Icon name={shownIcon} size={18} color={color} />}

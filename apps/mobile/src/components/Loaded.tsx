@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { hasCode } from "../lib/api/request-error";
 import { SavedDataNotice } from "./OfflineNotice";
-import { NotFoundCard, RetryCard } from "./RetryCard";
+import { DeadEndCard, RetryCard } from "./RetryCard";
 import { Skeleton } from "./Skeleton";
 
 export type Loadable<T> = {
@@ -19,7 +19,8 @@ export function Loaded<T>({
   query: Loadable<T>;
   children: (data: T) => ReactNode;
 }) {
-  if (hasCode(query.error, "not_found")) return <NotFoundCard />;
+  if (hasCode(query.error, "not_found")) return <DeadEndCard />;
+  if (hasCode(query.error, "forbidden")) return <DeadEndCard forbidden />;
   if (query.data === undefined)
     return query.isError ? <RetryCard onRetry={query.refetch} /> : <Skeleton />;
   return (

@@ -9,3 +9,8 @@ export function SavedDataNotice({ query }: { query: { data: unknown; isError: bo
   if (query.data === undefined || (online && !query.isError)) return null;
   return <Notice icon="cloud-off" text={t("common.savedData")} />;
 }
+
+export function OfflineNotice() {
+  const { t } = useTranslation();
+  return useOnline() ? null : <Notice icon="cloud-off" text={t("common.offline")} />;
+}

@@ -21,10 +21,14 @@ export function RetryCard({ onRetry, title, hint }: RetryCardProps) {
   );
 }
 
-export function NotFoundCard() {
+export function DeadEndCard({ forbidden }: { forbidden?: boolean }) {
   const { t } = useTranslation();
   return (
-    <MessageCard icon="map-pin-off" title={t("common.notFound")} hint={t("common.notFoundHint")}>
+    <MessageCard
+      icon={forbidden ? "ban" : "map-pin-off"}
+      title={t(forbidden ? "errors.codes.forbidden" : "common.notFound")}
+      hint={forbidden ? undefined : t("common.notFoundHint")}
+    >
       <Button label={t("common.goHome")} onPress={() => router.dismissTo("/")} />
     </MessageCard>
   );

@@ -6,6 +6,7 @@ import { usePullToRefresh } from "../hooks/use-pull-to-refresh";
 import { goBack } from "../lib/links";
 import { useAppTheme } from "../lib/theme";
 import { IconButton } from "./Button";
+import { Footer } from "./Footer";
 import { layout } from "./layout";
 import { Heading } from "./Text";
 
@@ -45,9 +46,7 @@ export function ScreenFrame({ title, tab, action, footer, children }: FrameProps
           {action}
         </View>
         {children}
-        {footer && (
-          <View style={[styles.footer, { borderColor: colors.outlineVariant }]}>{footer}</View>
-        )}
+        {footer && <Footer>{footer}</Footer>}
       </KeyboardAvoidingView>
     </View>
   );
@@ -84,10 +83,4 @@ const styles = StyleSheet.create({
   },
   tabHeader: { paddingLeft: 16, paddingTop: 16, paddingBottom: 8, minHeight: 72 },
   content: { gap: 16, padding: 16, paddingTop: 8, paddingBottom: 24 },
-  footer: {
-    gap: 8,
-    paddingHorizontal: 16,
-    paddingVertical: 8,
-    borderTopWidth: StyleSheet.hairlineWidth,
-  },
 });

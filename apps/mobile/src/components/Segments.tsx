@@ -59,7 +59,8 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     justifyContent: "center",
     margin: -1,
-    paddingHorizontal: 16,
+    minWidth: 68,
+    paddingHorizontal: 8,
     borderRadius: 24,
   },
 });

@@ -4,13 +4,14 @@ import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useAppTheme } from "../lib/theme";
 import { IconButton } from "./Button";
+import { Footer } from "./Footer";
 import { layout } from "./layout";
 import { Heading } from "./Text";
 
-type SheetProps = { title: string; onClose: () => void; children: ReactNode };
+type SheetProps = { title: string; onClose: () => void; footer?: ReactNode; children: ReactNode };
 
 /** A panel at the foot of the screen. It is open for as long as it is rendered. */
-export function Sheet({ title, onClose, children }: SheetProps) {
+export function Sheet({ title, onClose, footer, children }: SheetProps) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { top, bottom } = useSafeAreaInsets();
@@ -38,9 +39,14 @@ export function Sheet({ title, onClose, children }: SheetProps) {
             <Heading style={layout.fill}>{title}</Heading>
             <IconButton icon="x" label={t("common.close")} onPress={onClose} />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
+          {footer && <Footer>{footer}</Footer>}
         </View>
       </KeyboardAvoidingView>
     </Modal>

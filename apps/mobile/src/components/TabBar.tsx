@@ -9,6 +9,7 @@ import { Touchable } from "./Touchable";
 const TABS = [
   { route: "index", label: "find", icon: "search" },
   { route: "guide", label: "guide", icon: "book-open-text" },
+  { route: "my-points", label: "myPoints", icon: "map-pinned" },
   { route: "more", label: "more", icon: "ellipsis" },
 ] as const;
 

@@ -7,6 +7,7 @@ export const layout = StyleSheet.create({
   shrink: { flexShrink: 1 },
   centred: { textAlign: "center" },
   row: { flexDirection: "row", alignItems: "center", gap: 8 },
+  snug: { flexDirection: "row", alignItems: "center" },
   wrap: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 8 },
   spread: {
     flexDirection: "row",

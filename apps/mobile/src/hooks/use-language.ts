@@ -1,6 +1,5 @@
-import type { CategoryContent } from "@ondeixo/contract";
+import type { CategoryContent, Language } from "@ondeixo/contract";
 import { useTranslation } from "react-i18next";
-import type { Language } from "../i18n";
 
 export function useLanguage(): Language {
   return useTranslation().i18n.language.startsWith("en") ? "en" : "pt";

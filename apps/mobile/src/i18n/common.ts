@@ -17,7 +17,14 @@ export const pt = {
     find: "Buscar",
     guide: "Guia",
     more: "Mais",
+    myPoints: "Meus pontos",
   },
+  add: "Adicionar",
+  edit: "Editar",
+  delete: "Excluir",
+  cancel: "Cancelar",
+  deleteQuestion: "Excluir “{{name}}”?",
+  showMore: "Mostrar mais",
 };
 
 export const en: typeof pt = {
@@ -39,5 +46,12 @@ export const en: typeof pt = {
     find: "Find",
     guide: "Guide",
     more: "More",
+    myPoints: "My points",
   },
+  add: "Add",
+  edit: "Edit",
+  delete: "Delete",
+  cancel: "Cancel",
+  deleteQuestion: "Delete “{{name}}”?",
+  showMore: "Show more",
 };

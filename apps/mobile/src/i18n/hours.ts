@@ -12,12 +12,13 @@ export const pt = {
   tomorrow: "amanhã",
   holiday: "Feriado: o horário pode ser diferente",
   carnival: "Carnaval: o horário pode ser diferente",
-  unknownHint: "Ainda não sabemos o horário deste ponto.",
+  unknownHint: "Você sabe o horário deste ponto? Conte para a gente.",
   weekdays: {
     long: ["Domingo", "Segunda", "Terça", "Quarta", "Quinta", "Sexta", "Sábado"],
     short: ["Dom", "Seg", "Ter", "Qua", "Qui", "Sex", "Sáb"],
     inSentence: ["domingo", "segunda", "terça", "quarta", "quinta", "sexta", "sábado"],
   },
+  send: "Informar o horário",
 };
 
 export const en: typeof pt = {
@@ -34,10 +35,11 @@ export const en: typeof pt = {
   tomorrow: "tomorrow",
   holiday: "Public holiday: hours may differ",
   carnival: "Carnival: hours may differ",
-  unknownHint: "We don't know this point's hours yet.",
+  unknownHint: "Do you know this point's hours? Tell us.",
   weekdays: {
     long: ["Sunday", "Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday"],
     short: ["Sun", "Mon", "Tue", "Wed", "Thu", "Fri", "Sat"],
     inSentence: ["Sunday", "Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday"],
   },
+  send: "Send the hours",
 };

@@ -1,3 +1,4 @@
+import { LOCALES, type Language } from "@ondeixo/contract";
 import { memoize } from "es-toolkit/function";
 import { getLocales } from "expo-localization";
 import { use as extendI18next } from "i18next";
@@ -9,9 +10,6 @@ declare module "i18next" {
     resources: { translation: typeof pt };
   }
 }
-
-export const LOCALES = { pt: "pt-BR", en: "en-GB" };
-export type Language = keyof typeof LOCALES;
 
 const FORMATS: Record<string, (locale?: string) => { format(value: number): string }> = {
   number: (locale) => new Intl.NumberFormat(locale),

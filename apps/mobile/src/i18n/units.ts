@@ -5,6 +5,10 @@ export const pt = {
   minutes: "{{minutes}} min",
   hours: "{{hours}} h",
   hoursAndMinutes: "{{hours}} h {{minutes}} min",
+  justNow: "agora mesmo",
+  ago: "há {{time}}",
+  days_one: "{{count}} dia",
+  days_other: "{{count}} dias",
 };
 
 export const en: typeof pt = {
@@ -14,4 +18,8 @@ export const en: typeof pt = {
   minutes: "{{minutes}} min",
   hours: "{{hours}} h",
   hoursAndMinutes: "{{hours}} h {{minutes}} min",
+  justNow: "just now",
+  ago: "{{time}} ago",
+  days_one: "{{count}} day",
+  days_other: "{{count}} days",
 };

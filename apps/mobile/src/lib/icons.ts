@@ -1,5 +1,7 @@
 import Apple from "lucide-react-native/icons/apple";
+import ArrowDown from "lucide-react-native/icons/arrow-down";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
+import ArrowUp from "lucide-react-native/icons/arrow-up";
 import Ban from "lucide-react-native/icons/ban";
 import BatteryCharging from "lucide-react-native/icons/battery-charging";
 import BatteryMedium from "lucide-react-native/icons/battery-medium";
@@ -33,12 +35,15 @@ import Droplet from "lucide-react-native/icons/droplet";
 import Droplets from "lucide-react-native/icons/droplets";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import ExternalLink from "lucide-react-native/icons/external-link";
+import Eye from "lucide-react-native/icons/eye";
+import EyeOff from "lucide-react-native/icons/eye-off";
 import Flag from "lucide-react-native/icons/flag";
 import Flame from "lucide-react-native/icons/flame";
 import FlaskConical from "lucide-react-native/icons/flask-conical";
 import Fuel from "lucide-react-native/icons/fuel";
 import Glasses from "lucide-react-native/icons/glasses";
 import House from "lucide-react-native/icons/house";
+import Inbox from "lucide-react-native/icons/inbox";
 import Info from "lucide-react-native/icons/info";
 import Laptop from "lucide-react-native/icons/laptop";
 import Leaf from "lucide-react-native/icons/leaf";
@@ -46,10 +51,14 @@ import Lightbulb from "lucide-react-native/icons/lightbulb";
 import LightbulbOff from "lucide-react-native/icons/lightbulb-off";
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import LocateOff from "lucide-react-native/icons/locate-off";
+import LogIn from "lucide-react-native/icons/log-in";
+import LogOut from "lucide-react-native/icons/log-out";
 import MapIcon from "lucide-react-native/icons/map";
 import MapPin from "lucide-react-native/icons/map-pin";
 import MapPinOff from "lucide-react-native/icons/map-pin-off";
 import MapPinSearch from "lucide-react-native/icons/map-pin-search";
+import MapPinned from "lucide-react-native/icons/map-pinned";
+import MessageSquareWarning from "lucide-react-native/icons/message-square-warning";
 import Milk from "lucide-react-native/icons/milk";
 import MirrorRound from "lucide-react-native/icons/mirror-round";
 import Navigation from "lucide-react-native/icons/navigation";
@@ -57,14 +66,17 @@ import Newspaper from "lucide-react-native/icons/newspaper";
 import Package from "lucide-react-native/icons/package";
 import PaintBucket from "lucide-react-native/icons/paint-bucket";
 import PawPrint from "lucide-react-native/icons/paw-print";
+import Pencil from "lucide-react-native/icons/pencil";
 import Phone from "lucide-react-native/icons/phone";
 import Pill from "lucide-react-native/icons/pill";
+import Plus from "lucide-react-native/icons/plus";
 import Printer from "lucide-react-native/icons/printer";
 import Recycle from "lucide-react-native/icons/recycle";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import Refrigerator from "lucide-react-native/icons/refrigerator";
 import Search from "lucide-react-native/icons/search";
 import SearchX from "lucide-react-native/icons/search-x";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
 import Shirt from "lucide-react-native/icons/shirt";
 import ShoppingBag from "lucide-react-native/icons/shopping-bag";
 import Siren from "lucide-react-native/icons/siren";
@@ -77,6 +89,8 @@ import ToyBrick from "lucide-react-native/icons/toy-brick";
 import Trash2 from "lucide-react-native/icons/trash-2";
 import TreeDeciduous from "lucide-react-native/icons/tree-deciduous";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import UserRound from "lucide-react-native/icons/user-round";
+import UserRoundX from "lucide-react-native/icons/user-round-x";
 import X from "lucide-react-native/icons/x";
 
 export const CATEGORY_ICONS = {
@@ -115,7 +129,9 @@ export const CATEGORY_ICONS = {
 export const ICONS = {
   ...CATEGORY_ICONS,
   apple: Apple,
+  "arrow-down": ArrowDown,
   "arrow-left": ArrowLeft,
+  "arrow-up": ArrowUp,
   ban: Ban,
   "battery-charging": BatteryCharging,
   "battery-warning": BatteryWarning,
@@ -139,30 +155,42 @@ export const ICONS = {
   droplets: Droplets,
   ellipsis: Ellipsis,
   "external-link": ExternalLink,
+  eye: Eye,
+  "eye-off": EyeOff,
   flame: Flame,
   "flask-conical": FlaskConical,
   fuel: Fuel,
   house: House,
+  inbox: Inbox,
   info: Info,
   "lightbulb-off": LightbulbOff,
   "locate-fixed": LocateFixed,
   "locate-off": LocateOff,
+  "log-in": LogIn,
+  "log-out": LogOut,
   map: MapIcon,
   "map-pin": MapPin,
   "map-pin-off": MapPinOff,
   "map-pin-search": MapPinSearch,
+  "map-pinned": MapPinned,
+  "message-square-warning": MessageSquareWarning,
   "mirror-round": MirrorRound,
   navigation: Navigation,
   "paw-print": PawPrint,
+  pencil: Pencil,
   phone: Phone,
+  plus: Plus,
   "refresh-cw": RefreshCw,
   search: Search,
   "search-x": SearchX,
+  "shield-check": ShieldCheck,
   siren: Siren,
   "spray-can": SprayCan,
   thermometer: Thermometer,
   "trash-2": Trash2,
   "triangle-alert": TriangleAlert,
+  "user-round": UserRound,
+  "user-round-x": UserRoundX,
   x: X,
 };
 

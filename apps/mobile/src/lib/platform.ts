@@ -5,6 +5,13 @@ import type { ComponentType } from "react";
 export type Platform = {
   apiUrl: string;
   MapView: ComponentType<MapViewProps>;
+  tokens: TokenStore;
+};
+
+export type TokenStore = {
+  read(): Promise<string | null>;
+  write(value: string): Promise<void>;
+  clear(): Promise<void>;
 };
 
 export type Bounds = { south: number; west: number; north: number; east: number };
@@ -28,5 +35,7 @@ export type MapViewProps = {
   /** A picture of a map, which takes no gestures. */
   still?: boolean;
   onBoundsChange?: (bounds: Bounds) => void;
+  /** Lets the person choose a position, by tapping the map or dragging a pin. */
+  onPick?: (position: Position) => void;
   onPinPress?: (pin: MapPin) => void;
 };

@@ -1,5 +1,5 @@
 import type { Eta, Point } from "@ondeixo/contract";
-import { isFortaleza, type OpenState, type Turn } from "@ondeixo/rules";
+import { DAY_MS, MINUTE_MS, fold, isFortaleza, type OpenState, type Turn } from "@ondeixo/rules";
 import type { TFunction } from "i18next";
 
 function wordDistance(t: TFunction, meters: number): string {
@@ -27,7 +27,16 @@ export function wordTrip(t: TFunction, straightMeters: number, trip: Eta | undef
   };
 }
 
-export const WEEK_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
+/** "há 5 min". */
+export function wordAge(t: TFunction, instant: string, now: Date): string {
+  const age = now.getTime() - Date.parse(instant);
+  if (age < MINUTE_MS) return t("units.justNow");
+  const time =
+    age < DAY_MS
+      ? wordDuration(t, age / 1000)
+      : t("units.days", { count: Math.floor(age / DAY_MS) });
+  return t("units.ago", { time });
+}
 
 export function wordWeekday(
   t: TFunction,
@@ -56,7 +65,9 @@ export function wordAddress(
   point: Pick<Point, "address" | "neighbourhood" | "city" | "state">,
 ): string {
   const { address, neighbourhood, city, state } = point;
-  const bairro = address.endsWith(`, ${neighbourhood}`) ? null : neighbourhood;
+  const bairro = fold(address.split(/[,-]/).slice(1).join()).includes(fold(neighbourhood ?? ""))
+    ? null
+    : neighbourhood;
   return dotted(address, bairro, !isFortaleza(point) && `${city}, ${state}`);
 }
 

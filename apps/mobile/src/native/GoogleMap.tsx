@@ -1,7 +1,7 @@
 import type { Position } from "@ondeixo/rules";
 import { useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import NativeMap, { Marker, PROVIDER_GOOGLE, type Region } from "react-native-maps";
+import NativeMap, { Marker, PROVIDER_GOOGLE, type LatLng, type Region } from "react-native-maps";
 import { Text } from "../components/Text";
 import type { Bounds, MapViewProps } from "../lib/platform";
 import { useAppTheme, type AppTheme } from "../lib/theme";
@@ -16,11 +16,14 @@ export function GoogleMap({
   still,
   onBoundsChange,
   onPinPress,
+  onPick,
 }: MapViewProps) {
   const theme = useAppTheme();
   const map = useRef<NativeMap>(null);
   const [ready, setReady] = useState(false);
   const ring = { borderColor: theme.map.ring };
+  const pick = ({ nativeEvent: { coordinate } }: { nativeEvent: { coordinate: LatLng } }) =>
+    onPick?.({ lat: coordinate.latitude, lon: coordinate.longitude });
 
   useEffect(() => {
     if (ready) map.current?.animateToRegion(toRegion(focus), 300);
@@ -41,6 +44,7 @@ export function GoogleMap({
       pitchEnabled={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
+      onPress={pick}
       onMapReady={() => setReady(true)}
       onRegionChangeComplete={(region) => onBoundsChange?.(toBounds(region))}
     >
@@ -57,6 +61,8 @@ export function GoogleMap({
           pinColor={pin.color}
           opacity={pin.faded ? 0.5 : 1}
           anchor={pin.count ? MIDDLE : undefined}
+          draggable={onPick !== undefined}
+          onDragEnd={pick}
           onPress={() => onPinPress?.(pin)}
         >
           {pin.count !== undefined && (

@@ -28,12 +28,14 @@ export function buildStreets(
   const streetOf = createStreetMatcher(drawn);
   const homes = new Map(addresses.map((address) => [address, streetOf(address)]));
   const strays = addresses.filter((address) => !homes.get(address));
+  // With no map at all, even a long avenue is known only by a few doors far apart.
+  const slack = drawn.length > 0 ? 2 : 8;
   const streetBeside = createNeighbourFinder(drawn);
   for (const group of gather(
     strays,
     ({ street }) => street,
     (address) => [address],
-    2,
+    slack,
   )) {
     const street = { names: [], lines: streetBeside(group)?.lines ?? [], doors: [] };
     for (const address of group) homes.set(address, street);

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { version } from "../../../package.json";
+import { AccountCard } from "../../components/account/AccountCard";
 import { RowsCard } from "../../components/Card";
 import { layout } from "../../components/layout";
 import { Row } from "../../components/Row";
@@ -13,6 +14,7 @@ export default function MoreRoute() {
   const { t } = useTranslation();
   return (
     <Screen tab title={t("settings.title")}>
+      <AccountCard />
       <LanguageChoice />
       <Section title={t("settings.about")}>
         <RowsCard>

@@ -2,7 +2,7 @@ import type { CategoryContent } from "@ondeixo/contract";
 import type { ReactNode } from "react";
 import { useCategoriesQuery, useCategory } from "../../hooks/use-catalogue";
 import { Loaded } from "../Loaded";
-import { NotFoundCard } from "../RetryCard";
+import { DeadEndCard } from "../RetryCard";
 import { Screen } from "../Screen";
 
 export function WithCategory({
@@ -19,7 +19,7 @@ export function WithCategory({
 function UnknownCategory() {
   return (
     <Screen title="Ondeixo">
-      <Loaded query={useCategoriesQuery()}>{() => <NotFoundCard />}</Loaded>
+      <Loaded query={useCategoriesQuery()}>{() => <DeadEndCard />}</Loaded>
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { Finder } from "../../hooks/use-finder";
 import { usePullToRefresh } from "../../hooks/use-pull-to-refresh";
 import { dotted } from "../../lib/wording";
+import { AddPointButton } from "../contribute/AddPointButton";
 import { layout } from "../layout";
 import { PointCard } from "../point/PointCard";
 import { Text } from "../Text";
@@ -37,9 +38,7 @@ export function FinderList({ finder }: { finder: Finder }) {
       maxToRenderPerBatch={SCREENFUL}
       windowSize={focused ? 7 : 1}
       ListHeaderComponent={<ListHeader finder={finder} />}
-      ListFooterComponent={
-        atEnd && !optionsComeFirst(finder) ? <OtherOptions category={category} /> : null
-      }
+      ListFooterComponent={atEnd ? <ListFooter finder={finder} /> : null}
       onEndReached={() => setEndReachedIn(category.id)}
       onEndReachedThreshold={2}
       ListEmptyComponent={<NoPoints finder={finder} />}
@@ -71,6 +70,15 @@ function ListHeader({ finder }: { finder: Finder }) {
           {dotted(t("finder.points", { count }), t(finder.origin ? byDistance : "finder.byName"))}
         </Text>
       )}
+    </View>
+  );
+}
+
+function ListFooter({ finder }: { finder: Finder }) {
+  return (
+    <View style={layout.stack}>
+      {!optionsComeFirst(finder) && <OtherOptions category={finder.category} />}
+      <AddPointButton mode="tinted" categoryId={finder.category.id} />
     </View>
   );
 }

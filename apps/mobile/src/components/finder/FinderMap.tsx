@@ -7,6 +7,7 @@ import { useMapFocus } from "../../hooks/use-map-focus";
 import { firstView, suggest, type Listing } from "../../lib/listings";
 import { useAppTheme } from "../../lib/theme";
 import { IconButton } from "../Button";
+import { AddPointButton } from "../contribute/AddPointButton";
 import { layout } from "../layout";
 import { PointsMap } from "../map/PointsMap";
 import { PointCard } from "../point/PointCard";
@@ -62,6 +63,7 @@ export function FinderMap({ finder }: { finder: Finder }) {
           label={t("finder.myLocation")}
           onPress={goToMe}
         />
+        <AddPointButton short mode="tinted" categoryId={category.id} style={styles.add} />
       </View>
       <ScrollView
         style={[
@@ -100,12 +102,14 @@ function whySuggested(listing: Listing, { listings, origin }: Finder) {
 const styles = StyleSheet.create({
   clearing: {
     flex: 1,
+    flexDirection: "row",
     alignItems: "flex-end",
     justifyContent: "flex-end",
     gap: 8,
-    paddingHorizontal: 16,
-    paddingBottom: 8,
+    paddingHorizontal: 8,
+    paddingBottom: 20,
   },
+  add: { flexShrink: 1, minHeight: 48, paddingHorizontal: 12, borderRadius: 24 },
   foot: {
     flexGrow: 0,
     maxHeight: "55%",

@@ -1,5 +1,6 @@
 import type { Point } from "@ondeixo/contract";
 import { formatPhone, localTime } from "@ondeixo/rules";
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useNow } from "../../hooks/use-now";
@@ -63,6 +64,11 @@ export function PointDetails({ point }: { point: Point }) {
         ) : (
           <Card>
             <Fact icon="clock" text={t("hours.unknownHint")} />
+            <Button
+              mode="tinted"
+              label={t("hours.send")}
+              onPress={() => router.push(`/points/${point.id}/report?kind=wrong_hours`)}
+            />
           </Card>
         )}
       </Section>

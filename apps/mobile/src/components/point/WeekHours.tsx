@@ -1,8 +1,8 @@
-import type { HoursEntry } from "@ondeixo/rules";
+import { WEEK_FROM_MONDAY, type HoursEntry } from "@ondeixo/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useAppTheme } from "../../lib/theme";
-import { WEEK_FROM_MONDAY, dotted, wordWeekday } from "../../lib/wording";
+import { dotted, wordWeekday } from "../../lib/wording";
 import { Card } from "../Card";
 import { layout } from "../layout";
 import { Text } from "../Text";

@@ -1,7 +1,7 @@
+import { LOCALES, type Language } from "@ondeixo/contract";
 import { useTranslation } from "react-i18next";
 import { useServices } from "../../contexts/services-context";
 import { useLanguage } from "../../hooks/use-language";
-import { LOCALES, type Language } from "../../i18n";
 import { RowsCard } from "../Card";
 import { RadioRow } from "../Row";
 import { Section } from "../Section";

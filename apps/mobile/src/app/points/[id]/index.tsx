@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { PointFeedback } from "../../../components/contribute/PointFeedback";
 import { Loaded } from "../../../components/Loaded";
 import { PointDetails } from "../../../components/point/PointDetails";
 import { Screen } from "../../../components/Screen";
@@ -11,7 +12,14 @@ export default function PointRoute() {
   const query = usePoint(id);
   return (
     <Screen title={t("point.title")} onRefresh={query.refetch}>
-      <Loaded query={query}>{(point) => <PointDetails point={point} />}</Loaded>
+      <Loaded query={query}>
+        {(point) => (
+          <>
+            <PointDetails point={point} />
+            <PointFeedback point={point} />
+          </>
+        )}
+      </Loaded>
     </Screen>
   );
 }

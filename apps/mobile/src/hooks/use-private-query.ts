@@ -1,0 +1,31 @@
+import { PAGE_SIZE } from "@ondeixo/contract";
+import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
+import type { z } from "zod";
+import { useServices } from "../contexts/services-context";
+import { PRIVATE } from "../lib/private-data";
+import { useUser } from "./use-account";
+
+/** Only a screen in view asks, so it refreshes each time that the person returns to it. */
+function usePrivateOptions(path: string) {
+  const uid = useUser()?.uid;
+  return { queryKey: [PRIVATE, uid, path], enabled: useIsFocused() && uid !== undefined };
+}
+
+export function usePrivateQuery<T>(path: string, schema: z.ZodType<T>) {
+  const { api } = useServices();
+  return useQuery({ ...usePrivateOptions(path), queryFn: () => api.get(path, schema) });
+}
+
+export type Pages<T extends { cursor: number }> = ReturnType<typeof usePrivatePages<T>>;
+
+export function usePrivatePages<T extends { cursor: number }>(path: string, item: z.ZodType<T>) {
+  const { api } = useServices();
+  return useInfiniteQuery({
+    ...usePrivateOptions(path),
+    initialPageParam: undefined as number | undefined,
+    queryFn: ({ pageParam }) => api.get(path, item.array(), { after: pageParam }),
+    getNextPageParam: (page) => page[PAGE_SIZE - 1]?.cursor,
+    select: ({ pages }) => pages.flat(),
+  });
+}

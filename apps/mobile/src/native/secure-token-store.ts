@@ -1,0 +1,11 @@
+import * as SecureStore from "expo-secure-store";
+import type { TokenStore } from "../lib/platform";
+
+const KEY = "ondeixo.sign-in";
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const secureTokenStore: TokenStore = {
+  read: () => SecureStore.getItemAsync(KEY, OPTIONS),
+  write: (value) => SecureStore.setItemAsync(KEY, value, OPTIONS),
+  clear: () => SecureStore.deleteItemAsync(KEY, OPTIONS),
+};
