@@ -15,6 +15,7 @@ const MAX_BODY_BYTES = 64 * 1024;
 /** The public catalogue compresses its own replies, and the rest are too small to gain. */
 const LONG_REPLIES = [
   "/me/points",
+  "/company/collectors",
   "/moderation/points",
   "/moderation/reports",
   "/openapi.json",

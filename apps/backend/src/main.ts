@@ -6,6 +6,7 @@ import { loadAtlas } from "./geo/atlas";
 import { listen } from "./http/listen";
 import { createSmtpMailer } from "./mail/mailer";
 import { onShutdown, runProgram } from "./program";
+import { startScheduler } from "./scheduler";
 import { createServices } from "./services";
 import { readServerSettings } from "./settings";
 
@@ -26,9 +27,10 @@ await runProgram(async () => {
   });
   const server = await listen(createApp(services), { port: settings.PORT });
   logger.info({ port: server.port, map: atlas.level }, "listening");
+  const scheduler = startScheduler(services);
 
   onShutdown(async () => {
-    await server.close();
+    await Promise.all([server.close(), scheduler.stop()]);
     await db.destroy();
     logger.info("stopped");
   });

@@ -20,6 +20,8 @@ export const userSchema = z
     email: z.string(),
     display_name: z.string(),
     is_moderator: z.boolean(),
+    company_id: z.string().nullable(),
+    company_role: z.enum(["manager", "operator"]).nullable(),
   })
   .meta({ id: "User" });
 

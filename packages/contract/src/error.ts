@@ -14,10 +14,14 @@ export const ERRORS = {
   email_taken: [409, "That e-mail already has an account."],
   category_exists: [409, "A category with that id exists."],
   category_in_use: [409, "The category is in use."],
+  already_in_company: [409, "You already belong to a company."],
+  too_many_collectors: [409, "A company can have 5,000 collectors."],
   too_large: [413, "The request body is over 64 KB."],
   rate_limited: [429, "Too many requests. Try again later."],
   too_many_pending: [429, "Too many of your points are waiting for review."],
+  report_too_soon: [429, "Try again in 10 minutes"],
   internal: [500, "Something went wrong on the server."],
+  mail_failed: [502, "The e-mail could not be sent."],
   unavailable: [503, "The service is unavailable. Try again shortly."],
 } as const;
 

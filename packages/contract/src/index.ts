@@ -1,5 +1,7 @@
 export * from "./account";
 export * from "./category";
+export * from "./collector";
+export * from "./company";
 export * from "./error";
 export * from "./fields";
 export * from "./geo";

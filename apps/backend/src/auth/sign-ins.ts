@@ -1,4 +1,4 @@
-import { userSchema, type SignedIn, type User } from "@ondeixo/contract";
+import type { SignedIn, User } from "@ondeixo/contract";
 import { DAY_MS, MINUTE_MS } from "@ondeixo/rules";
 import { SignJWT, jwtVerify } from "jose";
 import { fromNow } from "../clock";
@@ -6,8 +6,8 @@ import type { Db } from "../database/schema";
 import { ApiError } from "../http/api-error";
 import { inTransaction, type Services } from "../services";
 import { digest, randomToken } from "./secrets";
+import { USER_COLUMNS } from "./users";
 
-export const USER_COLUMNS = userSchema.keyof().options;
 export const SIGN_IN_IDLE_MS = 90 * DAY_MS;
 
 const ACCESS_TOKEN_MS = 15 * MINUTE_MS;

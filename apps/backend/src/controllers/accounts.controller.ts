@@ -1,9 +1,11 @@
 import type { SignIn, SignUp, SignedIn, User } from "@ondeixo/contract";
 import { hashPassword, isPasswordOf } from "../auth/passwords";
-import { USER_COLUMNS, startSignIn } from "../auth/sign-ins";
+import { startSignIn } from "../auth/sign-ins";
+import { USER_COLUMNS, lockUser } from "../auth/users";
 import type { Db } from "../database/schema";
 import { ApiError } from "../http/api-error";
 import { inTransaction, type Services } from "../services";
+import { deleteCompany } from "./companies.controller";
 
 export async function signUp(
   services: Services,
@@ -39,7 +41,7 @@ export async function signIn(
   });
 }
 
-/** Approved points stay, without an owner. */
+/** Approved points stay, without an owner. A manager's company goes with them. */
 export async function deleteAccount(
   services: Services,
   { uid, email }: User,
@@ -48,7 +50,8 @@ export async function deleteAccount(
 ): Promise<void> {
   await checkPassword(services, { email, password }, address);
   await inTransaction(services, async ({ db }) => {
-    await lockUser(db, uid);
+    const { company_id, company_role } = await lockUser(db, uid);
+    if (company_id && company_role === "manager") await deleteCompany(db, company_id);
     await db
       .deleteFrom("points")
       .where("owner_uid", "=", uid)
@@ -56,18 +59,6 @@ export async function deleteAccount(
       .execute();
     await db.deleteFrom("users").where("uid", "=", uid).execute();
   });
-}
-
-/** Makes one person's writes take turns until the transaction ends. */
-export async function lockUser(db: Db, uid: string): Promise<User> {
-  const user = await db
-    .selectFrom("users")
-    .select(USER_COLUMNS)
-    .where("uid", "=", uid)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
-  if (!user) throw new ApiError("unauthenticated");
-  return user;
 }
 
 export function grantModerator(db: Db, email: string) {

@@ -75,7 +75,7 @@ export function deleteCategory(db: Db, id: string): Promise<void> {
     orNotFound(
       await tx.deleteFrom("categories").where("id", "=", id).returning("id").executeTakeFirst(),
     );
-    for (const table of ["points"] as const) {
+    for (const table of ["points", "collectors"] as const) {
       const user = await tx
         .selectFrom(table)
         .select("id")

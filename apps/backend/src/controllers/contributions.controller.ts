@@ -1,12 +1,12 @@
 import type { OwnPoint, PointEdit, PointInput, User } from "@ondeixo/contract";
 import { isUnchanged, statusAfterEdit } from "@ondeixo/rules";
 import { pick } from "es-toolkit";
+import { lockUser } from "../auth/users";
 import { ownIdentity } from "../catalogue/identity";
 import { insertPoints, placePoint, updatePoint } from "../catalogue/write-point";
 import type { Db } from "../database/schema";
 import { ApiError } from "../http/api-error";
 import { inTransaction, type Services } from "../services";
-import { lockUser } from "./accounts.controller";
 import { holdCategories } from "./categories.controller";
 import { OWN_COLUMNS, PUBLIC_COLUMNS, findPoint, getEditablePoint } from "./points.controller";
 

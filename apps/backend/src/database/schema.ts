@@ -1,9 +1,13 @@
 import type {
   CategoryContent,
+  Collector,
+  Company,
+  Invite,
   Point,
   PointInput,
   ProblemInput,
   Provenance,
+  StatusEvent,
   User,
 } from "@ondeixo/contract";
 import type { HoursEntry, Municipality } from "@ondeixo/rules";
@@ -52,6 +56,20 @@ type ProblemReportsTable = ProblemInput & {
   cursor: GeneratedAlways<number>;
 };
 
+type CompaniesTable = Company & {
+  /** A scheduled report that is under way, or has failed, is not tried again before this. */
+  retry_report_at: string | null;
+  /** When "Send report now" last took its ten-minute slot. */
+  manual_report_at: string | null;
+};
+
+type InvitesTable = Omit<Invite, "accepted"> & { accepted: Generated<boolean>; code_hash: string };
+
+type StatusEventsTable = Omit<StatusEvent, "id" | "cursor" | "by_name"> & {
+  id: Generated<string>;
+  cursor: GeneratedAlways<number>;
+};
+
 export type Tables = {
   categories: CategoriesTable;
   seeded_categories: { id: string };
@@ -59,6 +77,10 @@ export type Tables = {
   imported_rows: ImportedRowsTable;
   catalogue_revision: { tag: string };
   problem_reports: ProblemReportsTable;
+  companies: CompaniesTable;
+  invites: InvitesTable;
+  collectors: Collector;
+  status_events: StatusEventsTable;
   users: UsersTable;
   sign_ins: { id: Generated<string>; uid: string; expires_at: string };
   refresh_tokens: { hash: string; sign_in_id: string; used_at: string | null };

@@ -12,6 +12,9 @@ const ALLOWANCES = {
   resetsFromAddress: { uses: 200, minutes: 60 },
   codeGuesses: { uses: 10, minutes: 15 },
   resetMailsToRecipient: { uses: 5, minutes: 60 },
+  invitesFromManager: { uses: 50, minutes: 24 * 60 },
+  invitesToRecipient: { uses: 5, minutes: 60 },
+  reportsToRecipient: { uses: 20, minutes: 60 },
   problemReports: { uses: 60, minutes: 60 },
 };
 

@@ -5,6 +5,8 @@ import { createTransport } from "nodemailer";
 export type Letter = { subject: string; text: string; html: string };
 export type Mailer = (message: Letter & { to: string }) => Promise<void>;
 
+export class MailError extends Error {}
+
 /** In all, which leaves time to answer before the app gives up at 15 seconds. */
 const TIMEOUT_MS = 10_000;
 
@@ -15,7 +17,8 @@ export function createSmtpMailer(url: string, from: string): Mailer {
     const transport = createTransport({ url, socket });
     await withTimeout(() => transport.sendMail({ from, ...message }), TIMEOUT_MS).catch((error) => {
       socket.destroy();
-      throw error;
+      // Only the code: a mail server's own words can hold an address.
+      throw new MailError(`SMTP failed: ${error.responseCode ?? error.code ?? error.name}`);
     });
   };
 }

@@ -10,6 +10,7 @@ declare module "hono" {
     findUser: () => Promise<User | undefined>;
     /** Set by a guard. */
     user: User;
+    companyId: string;
   }
 }
 
@@ -28,6 +29,7 @@ function guard(mayCall: (user: User) => boolean) {
     if (!user) throw new ApiError("unauthenticated");
     if (!mayCall(user)) throw new ApiError("forbidden");
     c.set("user", user);
+    if (user.company_id) c.set("companyId", user.company_id);
     await next();
   };
   return { middleware, security: [{ bearer: [] }] };
@@ -35,3 +37,6 @@ function guard(mayCall: (user: User) => boolean) {
 
 export const signedInOnly = guard(() => true);
 export const moderatorsOnly = guard((user) => user.is_moderator);
+export const membersOnly = guard((user) => user.company_role !== null);
+export const managersOnly = guard((user) => user.company_role === "manager");
+export const operatorsOnly = guard((user) => user.company_role === "operator");

@@ -3,6 +3,7 @@ import { HTTPException } from "hono/http-exception";
 import type { Logger } from "pino";
 import { isOutage } from "../database/outage";
 import { ApiError } from "../http/api-error";
+import { MailError } from "../mail/mailer";
 
 export function answerError(logger: Logger): ErrorHandler {
   return (error, c) => {
@@ -13,6 +14,7 @@ export function answerError(logger: Logger): ErrorHandler {
     }
     // Only the stack: a database error's other properties can quote a row.
     logger.error({ stack: error.stack }, "request failed");
+    if (error instanceof MailError) return new ApiError("mail_failed").answer(c);
     return new ApiError(isOutage(error) ? "unavailable" : "internal").answer(c);
   };
 }

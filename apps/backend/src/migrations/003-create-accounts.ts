@@ -43,4 +43,5 @@ export async function up(db: Kysely<unknown>): Promise<void> {
 
   await addIndex(db, "sign_ins", ["uid"]);
   await addIndex(db, "refresh_tokens", ["sign_in_id"]);
+  await addIndex(db, "refresh_tokens", ["used_at"]);
 }

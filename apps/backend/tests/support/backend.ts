@@ -26,6 +26,8 @@ export const SAMPLE_POINT = {
   category_ids: ["glass"],
 };
 
+export const SAMPLE_COLLECTOR = { label: "Doca", ...CENTRO, category_ids: ["paper"] };
+
 /** The real application on a database of its own. */
 export async function createTestBackend(overrides: Partial<Services> = {}) {
   const database = await createScratchDatabase();

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { hashPassword } from "../../src/auth/passwords";
 import { digest, randomCode } from "../../src/auth/secrets";
 import { startSignIn } from "../../src/auth/sign-ins";
+import { SAMPLE_COLLECTOR } from "./backend";
 import { send } from "./route-table";
 
 const password = randomUUID();
@@ -38,7 +39,25 @@ export async function createCast({ services, db, app, addPoint }) {
     .execute();
   const { id: approved } = await addPoint({ owner_uid: owner.uid });
 
+  const [manager, rivalManager] = await Promise.all([person(), person()]);
+  const company_id = await create(manager, "/company", { name: "Nossa" });
+  await create(rivalManager, "/company", { name: "Rival" });
+  const operator = await person({ company_id, company_role: "operator" });
+  const invite = randomUUID();
+  await db
+    .insertInto("invites")
+    .values({
+      id: invite,
+      company_id,
+      email: spare.email,
+      code_hash: digest(code),
+      created_at: "now",
+    })
+    .execute();
+
   return {
+    ...{ manager, rivalManager, operator, invite },
+    collector: await create(manager, "/collectors", SAMPLE_COLLECTOR),
     ...{ stranger, owner, spare, moderator, code, approved },
     pending: (await addPoint({ owner_uid: owner.uid, status: "pending" })).id,
     report: await create(stranger, `/points/${approved}/reports`, { kind: "closed" }),

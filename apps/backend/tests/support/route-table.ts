@@ -1,6 +1,14 @@
-import { SAMPLE_POINT } from "./backend";
+import { SAMPLE_COLLECTOR, SAMPLE_POINT } from "./backend";
 
-export const CALLERS = ["visitor", "stranger", "owner", "moderator"];
+export const CALLERS = [
+  "visitor",
+  "stranger",
+  "owner",
+  "moderator",
+  "manager",
+  "operator",
+  "rivalManager",
+];
 
 const ANYONE = {};
 const SIGNED_IN = { visitor: 401 };
@@ -10,6 +18,12 @@ const only = (...allowed) => ({
   ),
   ...SIGNED_IN,
 });
+
+const MANAGERS = only("manager", "rivalManager");
+const MEMBERS = only("manager", "operator", "rivalManager");
+const OUR_MANAGER = { ...MANAGERS, rivalManager: 404 };
+const OUR_MEMBERS = { ...MEMBERS, rivalManager: 404 };
+const WITHOUT_COMPANY = { ...SIGNED_IN, manager: 409, operator: 409, rivalManager: 409 };
 
 const CATEGORY = { name_pt: "Brinquedos", name_en: "Toys", group: "donation" };
 
@@ -59,6 +73,27 @@ export const ROUTES = {
   "PUT /categories/:id": [only("moderator"), (cast) => ({ id: cast.category, body: { ...CATEGORY, guidance_md: "" } })],
   "DELETE /categories/:id": [only("moderator"), (cast) => ({ id: cast.category })],
   "PUT /category-order": [only("moderator"), () => ({ body: { ids: ["pet"] } })],
+
+  "POST /company": [WITHOUT_COMPANY, () => ({ body: { name: "Nova" } })],
+  "GET /company": [MEMBERS],
+  "PUT /company": [MANAGERS, () => ({ body: { name: "Outra", report_email: "a@example.org", report_frequency: "off", report_language: "en" } })],
+  "DELETE /company": [MANAGERS],
+  "POST /company/report/send": [MANAGERS],
+  "POST /company/invites": [MANAGERS, ({ spare: { email } }) => ({ body: { email } })],
+  "GET /company/invites": [MANAGERS],
+  "DELETE /company/invites/:id": [OUR_MANAGER, (cast) => ({ id: cast.invite })],
+  "GET /company/members": [MANAGERS],
+  "DELETE /company/members/:id": [OUR_MANAGER, (cast) => ({ id: cast.operator.uid })],
+  "POST /company/membership": [WITHOUT_COMPANY, ({ code }) => ({ body: { code } })],
+  "DELETE /company/membership": [only("operator")],
+
+  "GET /company/collectors": [MEMBERS],
+  "POST /collectors": [MANAGERS, () => ({ body: SAMPLE_COLLECTOR })],
+  "GET /collectors/:id": [OUR_MEMBERS, (cast) => ({ id: cast.collector })],
+  "PUT /collectors/:id": [OUR_MANAGER, (cast) => ({ id: cast.collector, body: { ...SAMPLE_COLLECTOR, address: "Rua A" } })],
+  "DELETE /collectors/:id": [OUR_MANAGER, (cast) => ({ id: cast.collector })],
+  "POST /collectors/:id/status": [OUR_MEMBERS, (cast) => ({ id: cast.collector, body: { status: "full" } })],
+  "GET /collectors/:id/events": [OUR_MEMBERS, (cast) => ({ id: cast.collector, query: { after: 9, limit: 5 } })],
 };
 
 export function requestFor(route, cast) {
