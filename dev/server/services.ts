@@ -7,9 +7,10 @@ import { createServices } from "@ondeixo/backend/services";
 import { readMapFolder } from "@ondeixo/backend/settings";
 import { randomUUID } from "node:crypto";
 import { pino } from "pino";
+import { addSampleCompany } from "./sample-company";
 import { addTestLogins } from "./test-logins";
 
-/** The server's parts for development, with the catalogue and the test logins loaded. */
+/** The server's parts for development, with the catalogue and the samples loaded. */
 export async function createDevServices(db: Database, smtpUrl: string) {
   const services = createServices({
     db,
@@ -21,5 +22,6 @@ export async function createDevServices(db: Database, smtpUrl: string) {
   });
   await importPoints(services, CATALOGUE_FILE, { skipInvalid: true });
   await addTestLogins(services);
+  await addSampleCompany(services);
   return services;
 }

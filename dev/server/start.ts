@@ -1,5 +1,6 @@
 import { listen } from "@ondeixo/backend/http/listen";
 import { onShutdown, runProgram } from "@ondeixo/backend/program";
+import { startScheduler } from "@ondeixo/backend/scheduler";
 import { startMailCatcher } from "@ondeixo/backend/testing/smtp";
 import { once } from "node:events";
 import { networkInterfaces } from "node:os";
@@ -19,6 +20,7 @@ await runProgram(async () => {
   const { db, printableUrl } = await openDevDatabase(DEV_DATABASE || "ondeixo_dev");
   const mail = await startMailCatcher();
   const services = await createDevServices(db, mail.url);
+  const scheduler = startScheduler(services);
   const api = await listen(createDevApi(services, mail.inbox, ports.app, BASEMAP_FILE), {
     port: ports.api,
     host: forPhone ? "0.0.0.0" : "127.0.0.1",
@@ -56,7 +58,7 @@ Ondeixo is running. Ctrl-C stops it.
 
   onShutdown(async () => void bundler.kill());
   const [code] = await once(bundler, "exit");
-  await api.close();
+  await Promise.all([api.close(), scheduler.stop()]);
   await mail.stop();
   await db.destroy();
   process.exitCode = bundler.killed ? 0 : code;

@@ -1,10 +1,15 @@
-import { USER_COLUMNS } from "@ondeixo/backend/auth/sign-ins";
+import { USER_COLUMNS } from "@ondeixo/backend/auth/users";
 import { grantModerator, signUp } from "@ondeixo/backend/controllers/accounts.controller";
 import type { Services } from "@ondeixo/backend/services";
 
 export const TEST_PASSWORD = "ondeixo-dev";
 
-const NAMES = { contributor: "Clara Exemplo", moderator: "Moacir Exemplo" };
+const NAMES = {
+  contributor: "Clara Exemplo",
+  moderator: "Moacir Exemplo",
+  manager: "Gerusa Exemplo",
+  operator: "Otávio Exemplo",
+};
 
 export type Role = keyof typeof NAMES;
 export const ROLES = Object.keys(NAMES) as Role[];

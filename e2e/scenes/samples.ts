@@ -1,10 +1,12 @@
 import { startSignIn } from "@ondeixo/backend/auth/sign-ins";
+import { addSampleCompany } from "../../dev/server/sample-company";
 import { addTestLogins, findTestUser, type Role } from "../../dev/server/test-logins";
 import type { Site } from "../support/site";
 
 /** What the scenes need beyond the catalogue. */
 export async function addSamples({ backend }: Site): Promise<void> {
   await addTestLogins(backend);
+  await addSampleCompany(backend);
   const { uid: owner_uid } = await findTestUser(backend, "contributor").executeTakeFirstOrThrow();
   const hours = [1, 2, 3, 4, 5].map((weekday) => ({ weekday, opens: "08:00", closes: "17:00" }));
   const sample = {

@@ -7,7 +7,7 @@ import { SaveButton } from "./SaveButton";
 import { Sheet } from "./Sheet";
 import { Text } from "./Text";
 
-type Removal = {
+export type Removal = {
   label: string;
   question: string;
   consequence: string;

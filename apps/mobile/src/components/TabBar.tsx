@@ -10,6 +10,7 @@ const TABS = [
   { route: "index", label: "find", icon: "search" },
   { route: "guide", label: "guide", icon: "book-open-text" },
   { route: "my-points", label: "myPoints", icon: "map-pinned" },
+  { route: "company", label: "company", icon: "truck" },
   { route: "more", label: "more", icon: "ellipsis" },
 ] as const;
 

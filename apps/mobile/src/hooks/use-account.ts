@@ -6,7 +6,7 @@ import { useTypedOrigin } from "../contexts/origin-context";
 import { useServices } from "../contexts/services-context";
 import { userIn } from "../lib/account";
 import { nothing } from "../lib/api/client";
-import { PRIVATE } from "../lib/private-data";
+import { privateKeys } from "../lib/private-data";
 
 export function useUser(): User | undefined {
   const { account } = useServices();
@@ -16,10 +16,10 @@ export function useUser(): User | undefined {
 /** Keeps the person's roles as the server has them. */
 export function useUserSync() {
   const { api, account } = useServices();
-  const uid = useUser()?.uid;
+  const known = useUser();
   return useQuery({
-    queryKey: [PRIVATE, uid, "/me"],
-    enabled: uid !== undefined,
+    queryKey: privateKeys.me(known),
+    enabled: known !== undefined,
     async queryFn() {
       const user = await api.get("/me", userSchema);
       const state = account.get();

@@ -3,18 +3,29 @@ import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 import type { z } from "zod";
 import { useServices } from "../contexts/services-context";
-import { PRIVATE } from "../lib/private-data";
+import { privateKeys } from "../lib/private-data";
 import { useUser } from "./use-account";
+
+export const usePrivateKey = (path: string) => privateKeys.of(useUser(), path);
+
+export function useRefreshPrivate() {
+  const { queryClient } = useServices();
+  return () => queryClient.invalidateQueries({ queryKey: privateKeys.all });
+}
 
 /** Only a screen in view asks, so it refreshes each time that the person returns to it. */
 function usePrivateOptions(path: string) {
-  const uid = useUser()?.uid;
-  return { queryKey: [PRIVATE, uid, path], enabled: useIsFocused() && uid !== undefined };
+  const signedIn = useUser() !== undefined;
+  return { queryKey: usePrivateKey(path), enabled: useIsFocused() && signedIn };
 }
 
-export function usePrivateQuery<T>(path: string, schema: z.ZodType<T>) {
+export function usePrivateQuery<T>(path: string, schema: z.ZodType<T>, initialData?: T) {
   const { api } = useServices();
-  return useQuery({ ...usePrivateOptions(path), queryFn: () => api.get(path, schema) });
+  return useQuery({
+    ...usePrivateOptions(path),
+    queryFn: () => api.get(path, schema),
+    initialData,
+  });
 }
 
 export type Pages<T extends { cursor: number }> = ReturnType<typeof usePrivatePages<T>>;

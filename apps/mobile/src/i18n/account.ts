@@ -27,6 +27,8 @@ export const pt = {
     "Seus pontos em análise e recusados serão apagados. Os aprovados continuam no mapa, sem ligação com você. Não dá para desfazer.",
   deleted: "Conta excluída",
   deletedUser: "Usuário excluído",
+  deleteCompanyToo:
+    "Você gerencia uma empresa. Ela será excluída junto, com os coletores e o histórico.",
 };
 
 export const en: typeof pt = {
@@ -58,4 +60,6 @@ export const en: typeof pt = {
     "Your pending and rejected points will be deleted. Approved ones stay on the map, with no link to you. This cannot be undone.",
   deleted: "Account deleted",
   deletedUser: "Deleted user",
+  deleteCompanyToo:
+    "You manage a company. It will be deleted too, with its collectors and their history.",
 };

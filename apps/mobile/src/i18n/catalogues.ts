@@ -1,5 +1,7 @@
 import * as account from "./account";
+import * as collector from "./collector";
 import * as common from "./common";
+import * as company from "./company";
 import * as contribute from "./contribute";
 import * as credits from "./credits";
 import * as errors from "./errors";
@@ -17,7 +19,9 @@ import * as units from "./units";
 
 export const pt = {
   account: account.pt,
+  collector: collector.pt,
   common: common.pt,
+  company: company.pt,
   contribute: contribute.pt,
   credits: credits.pt,
   errors: errors.pt,
@@ -36,7 +40,9 @@ export const pt = {
 
 export const en = {
   account: account.en,
+  collector: collector.en,
   common: common.en,
+  company: company.en,
   contribute: contribute.en,
   credits: credits.en,
   errors: errors.en,

@@ -19,6 +19,10 @@ export const pt = {
     too_many_pending: "Você tem muitos pontos em análise. Espere a moderação avaliar alguns.",
     internal: "Algo deu errado do nosso lado. Tente de novo.",
     unavailable: "O serviço está fora do ar. Tente de novo em instantes.",
+    already_in_company: "Você já faz parte de uma empresa.",
+    too_many_collectors: "Uma empresa pode ter até 5.000 coletores.",
+    report_too_soon: "Tente de novo em 10 minutos",
+    mail_failed: "O e-mail não foi enviado. Confira o endereço e tente de novo.",
   },
   fields: {
     required: "Preencha este campo.",
@@ -39,6 +43,7 @@ export const pt = {
     closes_before_opens: "O ponto precisa fechar depois de abrir.",
     hours_overlap: "Há horários sobrepostos no mesmo dia.",
   },
+  notSaved: "Não foi salvo.",
 };
 
 export const en: typeof pt = {
@@ -61,6 +66,10 @@ export const en: typeof pt = {
     too_many_pending: "You have many points waiting. Wait for some to be reviewed.",
     internal: "Something went wrong on our side. Try again.",
     unavailable: "The service is down. Try again shortly.",
+    already_in_company: "You already belong to a company.",
+    too_many_collectors: "A company can have up to 5,000 collectors.",
+    report_too_soon: "Try again in 10 minutes",
+    mail_failed: "The e-mail wasn't sent. Check the address and try again.",
   },
   fields: {
     required: "Fill this in.",
@@ -81,4 +90,5 @@ export const en: typeof pt = {
     closes_before_opens: "It must close later than it opens.",
     hours_overlap: "Some hours overlap on the same day.",
   },
+  notSaved: "Not saved.",
 };

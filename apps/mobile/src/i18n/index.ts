@@ -11,6 +11,11 @@ declare module "i18next" {
   }
 }
 
+export const LANGUAGE_CHOICES: { value: Language; title: string }[] = [
+  { value: "pt", title: "Português (Brasil)" },
+  { value: "en", title: "English" },
+];
+
 const FORMATS: Record<string, (locale?: string) => { format(value: number): string }> = {
   number: (locale) => new Intl.NumberFormat(locale),
   date: (locale) =>

@@ -29,6 +29,7 @@ import CircleCheck from "lucide-react-native/icons/circle-check";
 import CircleDot from "lucide-react-native/icons/circle-dot";
 import Clock from "lucide-react-native/icons/clock";
 import CloudOff from "lucide-react-native/icons/cloud-off";
+import Container from "lucide-react-native/icons/container";
 import Disc3 from "lucide-react-native/icons/disc-3";
 import Dot from "lucide-react-native/icons/dot";
 import Droplet from "lucide-react-native/icons/droplet";
@@ -53,6 +54,7 @@ import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import LocateOff from "lucide-react-native/icons/locate-off";
 import LogIn from "lucide-react-native/icons/log-in";
 import LogOut from "lucide-react-native/icons/log-out";
+import Mail from "lucide-react-native/icons/mail";
 import MapIcon from "lucide-react-native/icons/map";
 import MapPin from "lucide-react-native/icons/map-pin";
 import MapPinOff from "lucide-react-native/icons/map-pin-off";
@@ -76,6 +78,8 @@ import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import Refrigerator from "lucide-react-native/icons/refrigerator";
 import Search from "lucide-react-native/icons/search";
 import SearchX from "lucide-react-native/icons/search-x";
+import Send from "lucide-react-native/icons/send";
+import Settings from "lucide-react-native/icons/settings";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import Shirt from "lucide-react-native/icons/shirt";
 import ShoppingBag from "lucide-react-native/icons/shopping-bag";
@@ -89,6 +93,7 @@ import ToyBrick from "lucide-react-native/icons/toy-brick";
 import Trash2 from "lucide-react-native/icons/trash-2";
 import TreeDeciduous from "lucide-react-native/icons/tree-deciduous";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import Truck from "lucide-react-native/icons/truck";
 import UserRound from "lucide-react-native/icons/user-round";
 import UserRoundX from "lucide-react-native/icons/user-round-x";
 import X from "lucide-react-native/icons/x";
@@ -151,6 +156,7 @@ export const ICONS = {
   "circle-check": CircleCheck,
   clock: Clock,
   "cloud-off": CloudOff,
+  container: Container,
   dot: Dot,
   droplets: Droplets,
   ellipsis: Ellipsis,
@@ -168,6 +174,7 @@ export const ICONS = {
   "locate-off": LocateOff,
   "log-in": LogIn,
   "log-out": LogOut,
+  mail: Mail,
   map: MapIcon,
   "map-pin": MapPin,
   "map-pin-off": MapPinOff,
@@ -183,12 +190,15 @@ export const ICONS = {
   "refresh-cw": RefreshCw,
   search: Search,
   "search-x": SearchX,
+  send: Send,
+  settings: Settings,
   "shield-check": ShieldCheck,
   siren: Siren,
   "spray-can": SprayCan,
   thermometer: Thermometer,
   "trash-2": Trash2,
   "triangle-alert": TriangleAlert,
+  truck: Truck,
   "user-round": UserRound,
   "user-round-x": UserRoundX,
   x: X,

@@ -8,7 +8,7 @@ import { loadAccount } from "./account";
 import { createApi } from "./api/client";
 import type { Platform } from "./platform";
 import { loadPreferences } from "./preferences";
-import { forgetOnSignOut } from "./private-data";
+import { guardPrivateData } from "./private-data";
 import { createQueryClient, followDevice } from "./query-client";
 import { restoreCatalogue } from "./saved-catalogue";
 
@@ -27,7 +27,7 @@ export async function startUp({ apiUrl, tokens }: Platform) {
     loadAsync({ Figtree_400Regular, Figtree_600SemiBold, Figtree_700Bold }).catch(() => {}),
   ]);
   await startTranslations(preferences.get().language);
-  forgetOnSignOut(account, queryClient);
+  guardPrivateData(account, queryClient);
 
   const api = createApi(apiUrl, account, () => router.push("/sign-in"));
   return { api, account, queryClient, preferences };

@@ -66,7 +66,7 @@ export const lightTheme = {
     brand: tone("#D9EEE9", "#09625A"),
     neutral: tone("#ECE8DD", "#505C59"),
     success: tone("#DBF1E0", "#16682F"),
-    warning: tone("#FCEFC5", "#755200"),
+    warning: tone("#FCEFC5", "#8F5A00"),
     danger: tone("#FCE3DF", "#AD2318"),
     recyclable: tone("#DFEFDD", "#1C6339"),
     donation: tone("#EEE3F5", "#69379A"),

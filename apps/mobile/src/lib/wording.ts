@@ -1,5 +1,15 @@
 import type { Eta, Point } from "@ondeixo/contract";
-import { DAY_MS, MINUTE_MS, fold, isFortaleza, type OpenState, type Turn } from "@ondeixo/rules";
+import {
+  DAY_MS,
+  MINUTE_MS,
+  fold,
+  fortalezaDate,
+  isFortaleza,
+  localTime,
+  toClock,
+  type OpenState,
+  type Turn,
+} from "@ondeixo/rules";
 import type { TFunction } from "i18next";
 
 function wordDistance(t: TFunction, meters: number): string {
@@ -75,7 +85,13 @@ export function dotted(...parts: (string | false | null | undefined)[]): string 
   return parts.filter(Boolean).join(" · ");
 }
 
-/** A source's "2024" or "2024-09-24". */
-export function wordSourceDate(t: TFunction, date: string): string {
+/** From "2024" or "2024-09-24". */
+export function wordDate(t: TFunction, date: string): string {
   return date.length === 4 ? date : t("units.calendarDate", { value: new Date(date) });
+}
+
+/** A date and time on Fortaleza's clock, like the reports. */
+export function wordMoment(t: TFunction, timestamp: string): string {
+  const instant = new Date(timestamp);
+  return `${wordDate(t, fortalezaDate(instant))}, ${toClock(localTime(instant).minutes)}`;
 }

@@ -1,4 +1,3 @@
-import { useQueryClient } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { SignedInOnly } from "../../components/account/SignedInOnly";
@@ -8,14 +7,13 @@ import { PendingPoints } from "../../components/moderation/PendingPoints";
 import { Screen } from "../../components/Screen";
 import { Segments } from "../../components/Segments";
 import { useQueueCounts } from "../../hooks/use-moderation";
-import { PRIVATE } from "../../lib/private-data";
+import { useRefreshPrivate } from "../../hooks/use-private-query";
 
 const TABS = { points: PendingPoints, reports: OpenProblems, categories: CategoryManager };
 type Tab = keyof typeof TABS;
 
 export default function ModerationRoute() {
   const { t } = useTranslation();
-  const client = useQueryClient();
   const counts: Partial<Record<Tab, number>> = useQueueCounts() ?? {};
   const [tab, setTab] = useState<Tab>("points");
   const options = (Object.keys(TABS) as Tab[]).map((value) => ({
@@ -26,10 +24,7 @@ export default function ModerationRoute() {
 
   return (
     <SignedInOnly>
-      <Screen
-        title={t("moderation.title")}
-        onRefresh={() => client.invalidateQueries({ queryKey: [PRIVATE] })}
-      >
+      <Screen title={t("moderation.title")} onRefresh={useRefreshPrivate()}>
         <Segments label={t("moderation.title")} options={options} value={tab} onChange={setTab} />
         <Content />
       </Screen>

@@ -2,7 +2,7 @@ import type { Provenance } from "@ondeixo/contract";
 import { needsConfirming } from "@ondeixo/rules";
 import { useTranslation } from "react-i18next";
 import { openLink } from "../../lib/links";
-import { dotted, wordSourceDate } from "../../lib/wording";
+import { dotted, wordDate } from "../../lib/wording";
 import { Icon } from "../Icon";
 import { layout } from "../layout";
 import { Text } from "../Text";
@@ -16,7 +16,7 @@ export function SourceLine({ point, now }: { point: Provenance; now: Date }) {
     <Text variant="bodySmall" tone="neutral" style={layout.shrink}>
       {dotted(
         t("point.source", { name: source_name ?? t("point.noSource") }),
-        source_date ? wordSourceDate(t, source_date) : t("point.undated"),
+        source_date ? wordDate(t, source_date) : t("point.undated"),
         needsConfirming(source_date, now) && t("point.confirmFirst"),
       )}
     </Text>

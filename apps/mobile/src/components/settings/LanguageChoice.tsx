@@ -2,14 +2,10 @@ import { LOCALES, type Language } from "@ondeixo/contract";
 import { useTranslation } from "react-i18next";
 import { useServices } from "../../contexts/services-context";
 import { useLanguage } from "../../hooks/use-language";
+import { LANGUAGE_CHOICES } from "../../i18n";
 import { RowsCard } from "../Card";
 import { RadioRow } from "../Row";
 import { Section } from "../Section";
-
-const LANGUAGES: [Language, string][] = [
-  ["pt", "Português (Brasil)"],
-  ["en", "English"],
-];
 
 export function LanguageChoice() {
   const { t, i18n } = useTranslation();
@@ -24,10 +20,10 @@ export function LanguageChoice() {
   return (
     <Section title={t("settings.language")}>
       <RowsCard role="radiogroup" aria-label={t("settings.language")}>
-        {LANGUAGES.map(([language, name]) => (
+        {LANGUAGE_CHOICES.map(({ value: language, title }) => (
           <RadioRow
             key={language}
-            title={name}
+            title={title}
             selected={language === current}
             onPress={() => choose(language)}
           />
