@@ -5,6 +5,16 @@ const API_URL = process.env.API_URL ?? "http://localhost:3000";
 const GOOGLE_MAPS_ANDROID_KEY = process.env.GOOGLE_MAPS_ANDROID_KEY;
 const GOOGLE_MAPS_IOS_KEY = process.env.GOOGLE_MAPS_IOS_KEY;
 
+// EAS sets the profile. A build for other people must not come out pointing nowhere, or with no map.
+if (["preview", "production"].includes(process.env.EAS_BUILD_PROFILE ?? "")) {
+  const missing = [
+    !API_URL.startsWith("https://") && "an https:// API_URL",
+    !GOOGLE_MAPS_ANDROID_KEY && "GOOGLE_MAPS_ANDROID_KEY",
+    !GOOGLE_MAPS_IOS_KEY && "GOOGLE_MAPS_IOS_KEY",
+  ].filter(Boolean);
+  if (missing.length > 0) throw new Error(`This build needs ${missing.join(", ")}.`);
+}
+
 const LOCATION_REASON = {
   pt: "O Ondeixo usa sua localização para mostrar os pontos de coleta mais próximos.",
   en: "Ondeixo uses your location to show the nearest collection points.",
@@ -36,11 +46,14 @@ const config: ExpoConfig = {
       "WRITE_EXTERNAL_STORAGE",
       "SYSTEM_ALERT_WINDOW",
       "VIBRATE",
+      "USE_BIOMETRIC",
+      "USE_FINGERPRINT",
     ].map((name) => `android.permission.${name}`),
   },
   plugins: [
     ["expo-router", { sitemap: false }],
     "expo-font",
+    ["expo-secure-store", { faceIDPermission: false }],
     ["expo-localization", { supportedLocales: ["pt-BR", "en"] }],
     [
       "expo-splash-screen",
@@ -63,7 +76,7 @@ const config: ExpoConfig = {
       },
     ],
   ],
-  extra: { apiUrl: API_URL },
+  extra: { apiUrl: API_URL.replace(/\/$/, "") },
 };
 
 export default config;

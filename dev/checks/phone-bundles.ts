@@ -6,7 +6,11 @@ import { fromRoot, runExpo } from "../server/expo";
 const MAX_MEGABYTES = 7;
 const STAND_INS =
   /^\/(dev|e2e|bench)\/|node_modules\/(leaflet|protomaps-leaflet|react-native-web)\//;
-const REAL_PARTS = ["/apps/mobile/index.tsx", "/node_modules/react-native-maps/"];
+const REAL_PARTS = [
+  "/apps/mobile/index.tsx",
+  "/node_modules/react-native-maps/",
+  "/node_modules/expo-secure-store/",
+];
 
 const output = fromRoot("apps/mobile/dist");
 await runExpo("apps/mobile", ["export", "-p", "android", "-p", "ios", "--source-maps"]);

@@ -1,7 +1,8 @@
 import { afterAll, expect, test } from "vitest";
 import { createTestBackend } from "./support/backend";
 import { createCast } from "./support/cast";
-import { CALLERS, ROUTES, requestFor, send } from "./support/route-table";
+import { CALLERS, ROUTES, requestFor } from "./support/route-table";
+import { send } from "./support/send";
 
 const backend = await createTestBackend();
 afterAll(backend.stop);
@@ -18,7 +19,7 @@ test.each(Object.keys(ROUTES))("%s lets in only those who may call it", async (r
   let cast;
   for (const caller of CALLERS) {
     cast ??= await createCast(backend);
-    const { status } = await send(backend.app, requestFor(route, cast), cast[caller]);
+    const { status } = await send(backend.app, requestFor(route, cast), cast.people[caller]);
     expect(status < 300 ? "allowed" : status, caller).toBe(refusals[caller] ?? "allowed");
     if (status < 300 && !route.startsWith("GET")) cast = undefined;
   }

@@ -1,4 +1,6 @@
 import { SAMPLE_COLLECTOR, SAMPLE_POINT } from "./backend";
+import type { Cast } from "./cast";
+import type { Call } from "./send";
 
 export const CALLERS = [
   "visitor",
@@ -8,11 +10,14 @@ export const CALLERS = [
   "manager",
   "operator",
   "rivalManager",
-];
+] as const;
+
+type Caller = (typeof CALLERS)[number];
+type Refusals = Partial<Record<Caller, number>>;
 
 const ANYONE = {};
 const SIGNED_IN = { visitor: 401 };
-const only = (...allowed) => ({
+const only = (...allowed: Caller[]) => ({
   ...Object.fromEntries(
     CALLERS.filter((caller) => !allowed.includes(caller)).map((caller) => [caller, 403]),
   ),
@@ -32,7 +37,7 @@ const CATEGORY = { name_pt: "Brinquedos", name_en: "Toys", group: "donation" };
  * on a cast's records.
  */
 // prettier-ignore
-export const ROUTES = {
+export const ROUTES: Record<string, [Refusals, ((cast: Cast) => Partial<Call>)?]> = {
   "GET /health": [ANYONE],
   "GET /openapi.json": [ANYONE],
   "GET /docs": [ANYONE],
@@ -83,7 +88,7 @@ export const ROUTES = {
   "GET /company/invites": [MANAGERS],
   "DELETE /company/invites/:id": [OUR_MANAGER, (cast) => ({ id: cast.invite })],
   "GET /company/members": [MANAGERS],
-  "DELETE /company/members/:id": [OUR_MANAGER, (cast) => ({ id: cast.operator.uid })],
+  "DELETE /company/members/:id": [OUR_MANAGER, (cast) => ({ id: cast.people.operator.uid })],
   "POST /company/membership": [WITHOUT_COMPANY, ({ code }) => ({ body: { code } })],
   "DELETE /company/membership": [only("operator")],
 
@@ -96,18 +101,10 @@ export const ROUTES = {
   "GET /collectors/:id/events": [OUR_MEMBERS, (cast) => ({ id: cast.collector, query: { after: 9, limit: 5 } })],
 };
 
-export function requestFor(route, cast) {
-  const [method, path] = route.split(" ");
-  return { method, path, ...ROUTES[route][1]?.(cast) };
-}
+export const allowedCaller = (route: string) =>
+  CALLERS.find((caller) => !ROUTES[route]?.[0][caller]) ?? "visitor";
 
-export function send(app, { method, path, id, query, body }, caller) {
-  return app.request(`${path.replace(":id", id)}?${new URLSearchParams(query)}`, {
-    method,
-    headers: {
-      "Content-Type": "application/json",
-      ...(caller && { Authorization: `Bearer ${caller.access_token}` }),
-    },
-    body: typeof body === "object" ? JSON.stringify(body) : body,
-  });
+export function requestFor(route: string, cast: Cast): Call {
+  const [method = "", path = ""] = route.split(" ");
+  return { method, path, ...ROUTES[route]?.[1]?.(cast) };
 }

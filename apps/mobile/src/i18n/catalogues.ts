@@ -13,6 +13,7 @@ import * as hours from "./hours";
 import * as moderation from "./moderation";
 import * as origin from "./origin";
 import * as point from "./point";
+import * as privacy from "./privacy";
 import * as problem from "./problem";
 import * as settings from "./settings";
 import * as units from "./units";
@@ -33,6 +34,7 @@ export const pt = {
   moderation: moderation.pt,
   origin: origin.pt,
   point: point.pt,
+  privacy: privacy.pt,
   problem: problem.pt,
   settings: settings.pt,
   units: units.pt,
@@ -54,6 +56,7 @@ export const en = {
   moderation: moderation.en,
   origin: origin.en,
   point: point.en,
+  privacy: privacy.en,
   problem: problem.en,
   settings: settings.en,
   units: units.en,

@@ -4,6 +4,7 @@ export const pt = {
   about: "Sobre",
   credits: "Fontes e créditos",
   version: "Ondeixo {{version}}",
+  privacy: "Privacidade",
 };
 
 export const en: typeof pt = {
@@ -12,4 +13,5 @@ export const en: typeof pt = {
   about: "About",
   credits: "Sources and credits",
   version: "Ondeixo {{version}}",
+  privacy: "Privacy",
 };
