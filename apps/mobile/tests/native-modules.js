@@ -11,3 +11,7 @@ jest.mock("react-native-maps", () => {
   jest.requireActual("react-native").UIManager.hasViewManagerConfig = () => true;
   return jest.requireActual("react-native-maps");
 });
+jest.mock("expo-location", () => ({
+  getForegroundPermissionsAsync: async () => ({ status: "granted", granted: true }),
+  getLastKnownPositionAsync: async () => ({ coords: { latitude: -3.74, longitude: -38.51 } }),
+}));

@@ -7,9 +7,10 @@ import { Row } from "../components/Row";
 import { Screen } from "../components/Screen";
 import { SearchBox } from "../components/SearchBox";
 import { Text } from "../components/Text";
-import { useTypedOrigin } from "../contexts/origin-context";
+import { useTypedOrigin } from "../contexts/typed-origin-context";
 import { useOrigin } from "../hooks/use-origin";
 import { goBack } from "../lib/links";
+import { showFailure } from "../lib/toast";
 
 export default function OriginRoute() {
   const { t } = useTranslation();
@@ -23,7 +24,7 @@ export default function OriginRoute() {
   }
 
   function chooseMyLocation() {
-    void locate();
+    void locate().then((found) => found ?? showFailure(t("finder.locationOff")));
     goBack();
   }
 

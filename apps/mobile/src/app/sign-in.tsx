@@ -3,10 +3,11 @@ import { useState } from "react";
 import { PasswordReset } from "../components/account/PasswordReset";
 import { SignInForm } from "../components/account/SignInForm";
 import { useServices } from "../contexts/services-context";
-import { goBack } from "../lib/links";
+import { useGoBack } from "../hooks/use-go-back";
 
 export default function SignInRoute() {
   const { account } = useServices();
+  const goBack = useGoBack();
   const [resetFor, setResetFor] = useState<string>();
 
   function finish(signedIn: SignedIn) {

@@ -5,7 +5,7 @@ import { StatusBar } from "expo-status-bar";
 import { useEffect, useState, type ReactNode } from "react";
 import { useColorScheme } from "react-native";
 import { PaperProvider } from "react-native-paper";
-import { TypedOriginProvider } from "../contexts/origin-context";
+import { TypedOriginProvider } from "../contexts/typed-origin-context";
 import { usePlatform } from "../contexts/platform-context";
 import { ServicesContext } from "../contexts/services-context";
 import { startUp, type Services } from "../lib/start-up";

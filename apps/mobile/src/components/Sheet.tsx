@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
@@ -15,9 +16,12 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { top, bottom } = useSafeAreaInsets();
+  // A modal lies above every screen, so it steps aside for one that opens over its own.
+  const focused = useIsFocused();
 
   return (
     <Modal
+      visible={focused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -2,7 +2,7 @@ import { userSchema, type User } from "@ondeixo/contract";
 import { useQuery } from "@tanstack/react-query";
 import { isEqual } from "es-toolkit/predicate";
 import { useSyncExternalStore } from "react";
-import { useTypedOrigin } from "../contexts/origin-context";
+import { useTypedOrigin } from "../contexts/typed-origin-context";
 import { useServices } from "../contexts/services-context";
 import { userIn } from "../lib/account";
 import { nothing } from "../lib/api/client";

@@ -7,12 +7,12 @@ import {
   isInsideCityOutline,
   type Position,
 } from "@ondeixo/rules";
-import { queryOptions, useQuery, useQueryClient } from "@tanstack/react-query";
+import { queryOptions, useQuery } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 import { useCallback, useEffect, useRef } from "react";
 import { useServices } from "../contexts/services-context";
 import type { Api } from "../lib/api/client";
-import { catalogueKeys, categoriesSchema, pointsSchema } from "../lib/saved-catalogue";
+import { POINT_KEY, catalogueKeys, categoriesSchema, pointsSchema } from "../lib/saved-catalogue";
 
 export function useCategoriesQuery() {
   const { api } = useServices();
@@ -82,14 +82,13 @@ export function usePoints(
 }
 
 export function usePoint(id: string) {
-  const { api } = useServices();
-  const client = useQueryClient();
+  const { api, queryClient } = useServices();
   return useQuery({
-    queryKey: ["point", id],
+    queryKey: [POINT_KEY, id],
     queryFn: () => api.get(`/points/${encodeURIComponent(id)}`, pointSchema),
     gcTime: 0,
     initialData: () =>
-      client
+      queryClient
         .getQueriesData<Point[]>({ queryKey: catalogueKeys.pointLists })
         .flatMap(([, points]) => points ?? [])
         .find((point) => point.id === id),

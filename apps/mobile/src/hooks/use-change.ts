@@ -4,7 +4,7 @@ import { useServices } from "../contexts/services-context";
 import type { Api } from "../lib/api/client";
 import { wordError } from "../lib/error-wording";
 import { privateKeys } from "../lib/private-data";
-import { catalogueKeys } from "../lib/saved-catalogue";
+import { POINT_KEY, catalogueKeys } from "../lib/saved-catalogue";
 import { showFailure, showSuccess } from "../lib/toast";
 
 type ChangeOptions = {
@@ -30,7 +30,7 @@ export function useChange<Input = void>(
     onSuccess: () => done && showSuccess(done),
     onError: (error) => quiet || showFailure(`${t("errors.notSaved")} ${wordError(t, error)}`),
     onSettled() {
-      for (const queryKey of [privateKeys.all, ["point"], catalogueKeys.all])
+      for (const queryKey of [privateKeys.all, [POINT_KEY], catalogueKeys.all])
         void queryClient.invalidateQueries({ queryKey });
     },
   });

@@ -32,7 +32,7 @@ export function useFinder(category: CategoryContent) {
     all.map(({ point }) => point),
     focused,
   );
-  const { value: orderedBy, ...order } = useSteadyValue(trips);
+  const { value: orderedBy, ...sorting } = useSteadyValue(trips);
   const listings = useMemo(() => {
     const shown = openOnly ? all.filter(({ state }) => state.status === "open") : all;
     return quickestFirst(shown, orderedBy).map((listing) => ({
@@ -47,7 +47,7 @@ export function useFinder(category: CategoryContent) {
     query,
     points,
     listings,
-    order,
+    sorting,
     origin,
     place,
     locate,

@@ -11,15 +11,18 @@ const permissionQuery = queryOptions({
   refetchOnWindowFocus: "always",
 });
 
+/** Only a reading that the person asked for may prompt them to switch location on. */
+async function readPosition(mayShowUserSettingsDialog: boolean): Promise<Position> {
+  const { coords } =
+    (await Location.getLastKnownPositionAsync({ maxAge: MINUTE_MS })) ??
+    (await Location.getCurrentPositionAsync({ mayShowUserSettingsDialog }));
+  return { lat: coords.latitude, lon: coords.longitude };
+}
+
 const positionQuery = queryOptions({
   queryKey: ["location", "position"],
+  queryFn: () => readPosition(false),
   staleTime: MINUTE_MS,
-  async queryFn(): Promise<Position> {
-    const { coords } =
-      (await Location.getLastKnownPositionAsync({ maxAge: MINUTE_MS })) ??
-      (await Location.getCurrentPositionAsync({ mayShowUserSettingsDialog: false }));
-    return { lat: coords.latitude, lon: coords.longitude };
-  },
 });
 
 export function useLocation() {
@@ -33,7 +36,10 @@ export function useLocation() {
     const answer = await Location.requestForegroundPermissionsAsync();
     client.setQueryData(permissionQuery.queryKey, answer);
     if (!answer.granted) return undefined;
-    return client.fetchQuery({ ...positionQuery, staleTime: 0 }).catch(() => undefined);
+    return client.setQueryData(
+      positionQuery.queryKey,
+      await readPosition(true).catch(() => undefined),
+    );
   }, [client]);
 
   return {

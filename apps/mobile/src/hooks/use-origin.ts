@@ -1,6 +1,6 @@
 import type { Position } from "@ondeixo/rules";
 import { useCallback } from "react";
-import { useTypedOrigin } from "../contexts/origin-context";
+import { useTypedOrigin } from "../contexts/typed-origin-context";
 import { useLocation } from "./use-location";
 
 /** Where distances are measured from: a typed place, or else the device's position. */
@@ -14,9 +14,11 @@ export function useOrigin() {
     place,
     neverAsked: neverAsked && !place,
     locationOff: unavailable && !place,
-    locate: useCallback(() => {
-      setPlace(undefined);
-      return locate();
+    /** Goes back to the device's position, if there is one to be had. */
+    locate: useCallback(async () => {
+      const found = await locate();
+      if (found) setPlace(undefined);
+      return found;
     }, [locate, setPlace]),
   };
 }

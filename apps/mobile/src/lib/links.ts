@@ -8,7 +8,7 @@ const OUTSIDE_LINK = /^(https?|tel|mailto):/i;
 
 /** Opens one of the app's own paths, a web page or the dialer. */
 export function openLink(href: string): void {
-  if (/^\/\w/.test(href)) router.push(href);
+  if (/^\/\w/.test(href)) router.navigate(href);
   else if (OUTSIDE_LINK.test(href)) openOutside(href);
 }
 

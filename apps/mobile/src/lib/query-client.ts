@@ -1,4 +1,4 @@
-import { addEventListener, configure } from "@react-native-community/netinfo";
+import { addEventListener, configure, refresh } from "@react-native-community/netinfo";
 import { QueryClient, focusManager, onlineManager } from "@tanstack/react-query";
 import { AppState } from "react-native";
 
@@ -27,9 +27,11 @@ export function followDevice(apiUrl: string): void {
     ),
   );
   focusManager.setEventListener((setFocused) => {
-    const subscription = AppState.addEventListener("change", (state) =>
-      setFocused(state === "active"),
-    );
+    const subscription = AppState.addEventListener("change", (state) => {
+      setFocused(state === "active");
+      // iOS tells an app nothing about the network while it is in the background.
+      if (state === "active") void refresh();
+    });
     return () => subscription.remove();
   });
 }

@@ -18,6 +18,9 @@ export const catalogueKeys = {
   pointLists: ["catalogue", "points"],
 };
 
+/** One point, fresh from the server. It is not saved, since its list is. */
+export const POINT_KEY = "point";
+
 /** Fills the query cache from the device, then saves each list whenever the server changes it. */
 export async function restoreCatalogue(client: QueryClient): Promise<void> {
   const saved = new Map<string, unknown>();

@@ -29,6 +29,6 @@ export async function startUp({ apiUrl, tokens }: Platform) {
   await startTranslations(preferences.get().language);
   guardPrivateData(account, queryClient);
 
-  const api = createApi(apiUrl, account, () => router.push("/sign-in"));
+  const api = createApi(apiUrl, account, () => router.navigate("/sign-in"));
   return { api, account, queryClient, preferences };
 }

@@ -19,7 +19,7 @@ function wordDistance(t: TFunction, meters: number): string {
   return t("units.kilometers", { value: Number((meters / 1000).toFixed(digits)) });
 }
 
-export function wordDuration(t: TFunction, seconds: number): string {
+function wordDuration(t: TFunction, seconds: number): string {
   const total = Math.max(1, Math.round(seconds / 60));
   const [hours, minutes] = [Math.floor(total / 60), total % 60];
   if (hours === 0) return t("units.minutes", { minutes });

@@ -5,8 +5,7 @@ import NativeMap, { Marker, PROVIDER_GOOGLE, type LatLng, type Region } from "re
 import { Text } from "../components/Text";
 import type { Bounds, MapViewProps } from "../lib/platform";
 import { useAppTheme, type AppTheme } from "../lib/theme";
-
-const MIDDLE = { x: 0.5, y: 0.5 };
+import { DrawnMarker } from "./DrawnMarker";
 
 export function GoogleMap({
   focus,
@@ -49,31 +48,36 @@ export function GoogleMap({
       onRegionChangeComplete={(region) => onBoundsChange?.(toBounds(region))}
     >
       {origin && (
-        <Marker coordinate={toLatLng(origin)} anchor={MIDDLE}>
+        <DrawnMarker coordinate={toLatLng(origin)}>
           <View style={[styles.origin, ring, { backgroundColor: theme.map.origin }]} />
-        </Marker>
+        </DrawnMarker>
       )}
-      {pins.map((pin) => (
-        <Marker
-          key={pin.id}
-          accessibilityLabel={pin.label}
-          coordinate={toLatLng(pin)}
-          pinColor={pin.color}
-          opacity={pin.faded ? 0.5 : 1}
-          anchor={pin.count ? MIDDLE : undefined}
-          draggable={onPick !== undefined}
-          onDragEnd={pick}
-          onPress={() => onPinPress?.(pin)}
-        >
-          {pin.count !== undefined && (
+      {pins.map((pin) => {
+        const marker = {
+          // Google's markers take their name for a screen reader from the title.
+          title: pin.label,
+          coordinate: toLatLng(pin),
+          opacity: pin.faded ? 0.5 : 1,
+          onPress: () => onPinPress?.(pin),
+        };
+        return pin.count ? (
+          <DrawnMarker key={pin.id} {...marker}>
             <View style={[styles.cluster, ring, { backgroundColor: pin.color }]}>
               <Text strong allowFontScaling={false} color={theme.map.ring}>
                 {pin.count}
               </Text>
             </View>
-          )}
-        </Marker>
-      ))}
+          </DrawnMarker>
+        ) : (
+          <Marker
+            key={pin.id}
+            {...marker}
+            pinColor={pin.color}
+            draggable={onPick !== undefined}
+            onDragEnd={pick}
+          />
+        );
+      })}
     </NativeMap>
   );
 }

@@ -23,7 +23,7 @@ export default function GuideRoute() {
           icon="recycle"
           title={GENERAL_ARTICLE.title[language]}
           detail={GENERAL_ARTICLE.tip[language]}
-          onPress={() => router.push("/basics")}
+          onPress={() => router.navigate("/basics")}
         />
       </RowsCard>
       <CategoryGroups categories={categories} order={HAZARDOUS_FIRST}>
@@ -33,7 +33,7 @@ export default function GuideRoute() {
               <CategoryRow
                 key={category.id}
                 category={category}
-                onPress={() => router.push(`/guide/${category.id}`)}
+                onPress={() => router.navigate(`/guide/${category.id}`)}
               />
             ))}
           </RowsCard>

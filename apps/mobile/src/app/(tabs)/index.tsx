@@ -1,4 +1,4 @@
-import { ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, ScrollView } from "react-native";
 import { HeroStatusBar } from "../../components/home/HeroStatusBar";
 import { HomeSearch } from "../../components/home/HomeSearch";
 import { layout } from "../../components/layout";
@@ -13,15 +13,14 @@ export default function HomeRoute() {
   useFinderPreload();
 
   return (
-    <View style={[layout.fill, { backgroundColor: colors.background }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[layout.fill, { backgroundColor: colors.background }]}
+    >
       <HeroStatusBar />
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        automaticallyAdjustKeyboardInsets
-        refreshControl={refreshControl}
-      >
+      <ScrollView keyboardShouldPersistTaps="handled" refreshControl={refreshControl}>
         <HomeSearch />
       </ScrollView>
-    </View>
+    </KeyboardAvoidingView>
   );
 }

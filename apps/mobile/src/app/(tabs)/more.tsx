@@ -18,7 +18,16 @@ export default function MoreRoute() {
       <LanguageChoice />
       <Section title={t("settings.about")}>
         <RowsCard>
-          <Row icon="info" title={t("settings.credits")} onPress={() => router.push("/credits")} />
+          <Row
+            icon="shield-check"
+            title={t("settings.privacy")}
+            onPress={() => router.navigate("/privacy")}
+          />
+          <Row
+            icon="info"
+            title={t("settings.credits")}
+            onPress={() => router.navigate("/credits")}
+          />
         </RowsCard>
       </Section>
       <Text variant="bodySmall" tone="neutral" style={layout.centred}>

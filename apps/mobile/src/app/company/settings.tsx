@@ -8,10 +8,11 @@ import { Screen } from "../../components/Screen";
 import { Heading, Text } from "../../components/Text";
 import { useUser } from "../../hooks/use-account";
 import { useCompany } from "../../hooks/use-company";
-import { goBack } from "../../lib/links";
+import { useGoBack } from "../../hooks/use-go-back";
 
 export default function CompanySettingsRoute() {
   const { t } = useTranslation();
+  const goBack = useGoBack();
   const query = useCompany();
   const isManager = useUser()?.company_role === "manager";
   const exit = t(isManager ? "company.deletion" : "company.leaving", { returnObjects: true });

@@ -18,7 +18,7 @@ export function AccountCard() {
         icon="log-in"
         title={t("account.signIn")}
         detail={t("account.signInDetail")}
-        onPress={() => router.push("/sign-in")}
+        onPress={() => router.navigate("/sign-in")}
       />
     </RowsCard>
   );

@@ -70,7 +70,7 @@ export function SignInForm({ onSignedIn, onForgot }: SignInFormProps) {
             <field.PasswordField
               isNew={isNew}
               enterKeyHint="go"
-              onSubmitEditing={() => form.handleSubmit().catch(() => {})}
+              onSubmitEditing={() => form.state.isSubmitting || form.handleSubmit().catch(() => {})}
             />
           )}
         </form.AppField>

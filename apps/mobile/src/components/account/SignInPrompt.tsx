@@ -9,7 +9,11 @@ export function SignInPrompt(message: ComponentProps<typeof MessageCard>) {
   const { t } = useTranslation();
   return (
     <MessageCard {...message}>
-      <Button icon="log-in" label={t("account.signIn")} onPress={() => router.push("/sign-in")} />
+      <Button
+        icon="log-in"
+        label={t("account.signIn")}
+        onPress={() => router.navigate("/sign-in")}
+      />
     </MessageCard>
   );
 }

@@ -23,7 +23,11 @@ export const CollectorCard = memo(function CollectorCard({
   const { id, label, status, status_updated_at } = collector;
   const { ink } = useAppTheme().tones[STATUS_TONES[status]];
   return (
-    <Card testID="collector" onPress={() => router.push(`/collectors/${id}`)} style={styles.card}>
+    <Card
+      testID="collector"
+      onPress={() => router.navigate(`/collectors/${id}`)}
+      style={styles.card}
+    >
       <FillGauge status={status} color={ink} />
       <View style={layout.fill}>
         <Text variant="titleMedium">{label}</Text>

@@ -2,7 +2,8 @@ import type { Collector } from "@ondeixo/contract";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useUser } from "../../hooks/use-account";
-import { goBack, openDirections } from "../../lib/links";
+import { useGoBack } from "../../hooks/use-go-back";
+import { openDirections } from "../../lib/links";
 import { Button } from "../Button";
 import { CategoryTags } from "../category/CategoryTags";
 import { EditAndDelete } from "../EditAndDelete";
@@ -13,6 +14,7 @@ import { StatusHistory } from "./StatusHistory";
 
 export function CollectorDetails({ collector }: { collector: Collector }) {
   const { t } = useTranslation();
+  const goBack = useGoBack();
   const isManager = useUser()?.company_role === "manager";
   const { id, label, address, category_ids } = collector;
   return (
@@ -32,7 +34,7 @@ export function CollectorDetails({ collector }: { collector: Collector }) {
           path={`/collectors/${id}`}
           consequence={t("collector.deleteConsequence")}
           done={t("collector.deleted")}
-          onEdit={() => router.push(`/collectors/${id}/edit`)}
+          onEdit={() => router.navigate(`/collectors/${id}/edit`)}
           onRemoved={goBack}
         />
       )}

@@ -73,7 +73,7 @@ export function Dashboard({ isManager }: { isManager: boolean }) {
           raised
           icon="settings"
           label={t("company.settings")}
-          onPress={() => router.push("/company/settings")}
+          onPress={() => router.navigate("/company/settings")}
         />
       }
       footer={
@@ -83,7 +83,7 @@ export function Dashboard({ isManager }: { isManager: boolean }) {
             icon="plus"
             label={t("collector.add")}
             disabled={!online}
-            onPress={() => router.push("/collectors/new")}
+            onPress={() => router.navigate("/collectors/new")}
           />
         )
       }

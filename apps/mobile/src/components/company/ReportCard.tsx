@@ -45,7 +45,7 @@ export function ReportCard({ company }: { company: Company }) {
           mode="tinted"
           icon="pencil"
           label={t("company.edit")}
-          onPress={() => router.push("/company/edit")}
+          onPress={() => router.navigate("/company/edit")}
         />
       </Card>
     </Section>

@@ -17,7 +17,7 @@ export function AddPointButton({
       icon="plus"
       label={label}
       disabled={!online}
-      onPress={() => router.push(`/points/new${categoryId ? `?category=${categoryId}` : ""}`)}
+      onPress={() => router.navigate(`/points/new${categoryId ? `?category=${categoryId}` : ""}`)}
       {...look}
     />
   );

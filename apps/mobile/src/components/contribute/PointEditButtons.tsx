@@ -22,7 +22,7 @@ export function PointEditButtons({
       path={`/points/${id}`}
       consequence={t("contribute.deleteConsequence")}
       done={t("contribute.deleted")}
-      onEdit={() => router.push(`/points/${id}/edit${reportId ? `?report=${reportId}` : ""}`)}
+      onEdit={() => router.navigate(`/points/${id}/edit${reportId ? `?report=${reportId}` : ""}`)}
       onRemoved={onRemoved}
     />
   );

@@ -51,7 +51,7 @@ export function PointForm({ point, categoryId, onSaved }: PointFormProps) {
         <form.SubmitButton
           label={t("contribute.signInToSave")}
           error={null}
-          onPress={() => router.push("/sign-in")}
+          onPress={() => router.navigate("/sign-in")}
         />
       )}
     </>

@@ -10,7 +10,7 @@ export function EmergencyButton({ id = "other" }: { id?: EmergencyId }) {
       icon="siren"
       tone="danger"
       label={t("guide.emergency")}
-      onPress={() => router.push(`/emergency?id=${id}`)}
+      onPress={() => router.navigate(`/emergency?id=${id}`)}
     />
   );
 }

@@ -54,7 +54,7 @@ export function FinderControls({ finder, view, onViewChange }: FinderControlsPro
           raised
           icon="map-pin-search"
           label={t("origin.change")}
-          onPress={() => router.push("/origin")}
+          onPress={() => router.navigate("/origin")}
         />
       </View>
       <View style={[layout.spread, layout.floating]}>

@@ -42,8 +42,8 @@ export function FinderList({ finder }: { finder: Finder }) {
       onEndReached={() => setEndReachedIn(category.id)}
       onEndReachedThreshold={2}
       ListEmptyComponent={<NoPoints finder={finder} />}
-      onScrollBeginDrag={finder.order.hold}
-      onScrollEndDrag={finder.order.release}
+      onScrollBeginDrag={finder.sorting.hold}
+      onScrollEndDrag={finder.sorting.release}
       refreshControl={refreshControl}
       contentContainerStyle={[styles.content, { paddingBottom: bottom + 24 }]}
     />

@@ -6,6 +6,7 @@ import type { Finder } from "../../hooks/use-finder";
 import { useMapFocus } from "../../hooks/use-map-focus";
 import { firstView, suggest, type Listing } from "../../lib/listings";
 import { useAppTheme } from "../../lib/theme";
+import { showFailure } from "../../lib/toast";
 import { IconButton } from "../Button";
 import { AddPointButton } from "../contribute/AddPointButton";
 import { layout } from "../layout";
@@ -25,6 +26,9 @@ export function FinderMap({ finder }: { finder: Finder }) {
   const { category, points, listings, origin, locate } = finder;
   const [top, setTop] = useState(0);
   const [bottom, setBottom] = useState(0);
+  // The screen is built ahead of the first tap, but a map is too costly to start on a guess.
+  const [seen, setSeen] = useState(finder.focused);
+  if (finder.focused && !seen) setSeen(true);
   const inset = useMemo(() => ({ top, bottom }), [top, bottom]);
   const { focus, setFocus, noteTouch, refit } = useMapFocus(points, origin);
 
@@ -36,12 +40,14 @@ export function FinderMap({ finder }: { finder: Finder }) {
   }
 
   async function goToMe() {
-    setFocus(firstView(points, await locate()));
+    const found = await locate();
+    if (found) setFocus(firstView(points, found));
+    else showFailure(t("finder.locationOff"));
   }
 
   return (
     <>
-      {bottom > 0 && (
+      {seen && bottom > 0 && (
         <PointsMap
           listings={listings}
           group={category.group}

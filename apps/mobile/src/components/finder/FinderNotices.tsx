@@ -27,7 +27,11 @@ export function FinderNotices({ finder }: { finder: Finder }) {
       {outsideArea && <Notice icon="map-pin-off" text={t("finder.onlyFortaleza")} />}
       {locationOff && (
         <Notice icon="locate-off" tone="neutral" text={t("finder.locationOff")}>
-          <Button mode="plain" label={t("origin.type")} onPress={() => router.push("/origin")} />
+          <Button
+            mode="plain"
+            label={t("origin.type")}
+            onPress={() => router.navigate("/origin")}
+          />
           <Button mode="plain" label={t("finder.enableLocation")} onPress={enableLocation} />
         </Notice>
       )}

@@ -14,7 +14,8 @@ export function FinderScreen({ category }: { category: CategoryContent }) {
   const { colors } = useAppTheme();
   const { preferences } = useServices();
   const finder = useFinder(category);
-  const { hold, release } = finder.order;
+  // Touch events are for a finger, and pointer events for a mouse.
+  const { hold, release } = finder.sorting;
   const [view, setView] = useState(preferences.get().finderView ?? "map");
 
   function changeView(finderView: FinderView) {

@@ -16,7 +16,7 @@ export function GuidanceStrip({ category }: { category: CategoryContent }) {
     <Card
       tone={tone}
       aria-label={`${t("finder.guidance")}: ${tip}`}
-      onPress={() => router.push(`/guide/${category.id}`)}
+      onPress={() => router.navigate(`/guide/${category.id}`)}
       style={styles.strip}
     >
       <Icon name="book-open-text" tone={tone} />

@@ -22,7 +22,7 @@ export function LookAlikes({ categoryId }: { categoryId: string }) {
           tone="warning"
           icon={adviceLook(id).icon}
           label={question[language]}
-          onPress={() => router.push(`/advice/${id}`)}
+          onPress={() => router.navigate(`/advice/${id}`)}
           style={styles.choice}
         />
       ))}

@@ -32,7 +32,10 @@ export function NoPoints({ finder, skeletonCards }: { finder: Finder; skeletonCa
       title={t("finder.empty")}
       hint={t("finder.emptyHint")}
     >
-      <Button label={t("finder.readGuide")} onPress={() => router.push(`/guide/${category.id}`)} />
+      <Button
+        label={t("finder.readGuide")}
+        onPress={() => router.navigate(`/guide/${category.id}`)}
+      />
     </MessageCard>
   );
 }

@@ -23,7 +23,7 @@ export function FormScreen({ onSaved, children, ...frame }: FormScreenProps) {
   const saved = useStore(store, (state) => state.isSubmitSuccessful);
   const changed = useStore(store, (state) => !state.isDefaultValue);
   const [leaving, setLeaving] = useState<NavigationAction>();
-  const stay = () => setLeaving(undefined);
+  const closeQuestion = () => setLeaving(undefined);
 
   usePreventRemove(changed && !saved, ({ data }) => setLeaving(data.action));
 
@@ -37,13 +37,16 @@ export function FormScreen({ onSaved, children, ...frame }: FormScreenProps) {
     <Screen {...frame}>
       {children}
       {leaving && (
-        <Sheet title={t("form.discardTitle")} onClose={stay}>
-          <Button label={t("form.keepEditing")} onPress={stay} />
+        <Sheet title={t("form.discardTitle")} onClose={closeQuestion}>
+          <Button label={t("form.keepEditing")} onPress={closeQuestion} />
           <Button
             mode="tinted"
             tone="danger"
             label={t("form.discard")}
-            onPress={() => navigation.dispatch(leaving)}
+            onPress={() => {
+              closeQuestion();
+              navigation.dispatch(leaving);
+            }}
           />
         </Sheet>
       )}

@@ -23,7 +23,7 @@ export function AdviceArticle({ id }: { id: AdviceId }) {
           <Button
             icon="map-pin"
             label={t("guide.seePointsToAsk")}
-            onPress={() => router.push(`/categories/${askAt}`)}
+            onPress={() => router.navigate(`/categories/${askAt}`)}
           />
         )
       }

@@ -16,7 +16,7 @@ export function AdviceList() {
           key={id}
           {...adviceLook(id)}
           title={ADVICE[id].title[language]}
-          onPress={() => router.push(`/advice/${id}`)}
+          onPress={() => router.navigate(`/advice/${id}`)}
         />
       ))}
     </RowsCard>

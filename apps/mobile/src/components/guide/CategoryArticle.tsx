@@ -14,7 +14,7 @@ import { Markdown } from "./Markdown";
 export function CategoryArticle({ category }: { category: CategoryContent }) {
   const { t } = useTranslation();
   const { name, tip, guidance } = useCategoryText()(category);
-  const seePoints = () => router.push(`/categories/${category.id}`);
+  const seePoints = () => router.navigate(`/categories/${category.id}`);
 
   return (
     <Screen

@@ -53,7 +53,7 @@ function Tile({ category }: { category: Category }) {
     <Card
       tone={category.group}
       aria-label={`${name}, ${count}`}
-      onPress={() => router.push(`/categories/${category.id}`)}
+      onPress={() => router.navigate(`/categories/${category.id}`)}
       style={[styles.tile, { flexBasis }]}
     >
       <Icon name={iconOf(category)} size={28} tone={category.group} />

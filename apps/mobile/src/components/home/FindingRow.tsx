@@ -25,7 +25,7 @@ export const FindingRow = memo(function FindingRow({
         {...adviceLook(advice)}
         title={upperFirst(term ?? title[language])}
         detail={summary[language]}
-        onPress={() => router.push(`/advice/${advice}`)}
+        onPress={() => router.navigate(`/advice/${advice}`)}
       />
     );
   }
@@ -40,7 +40,7 @@ export const FindingRow = memo(function FindingRow({
       title={title}
       tag={title === name ? undefined : name}
       detail={best ? tip : undefined}
-      onPress={() => router.push(`/categories/${category.id}`)}
+      onPress={() => router.navigate(`/categories/${category.id}`)}
     />
   );
 });

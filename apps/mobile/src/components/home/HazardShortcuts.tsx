@@ -26,6 +26,7 @@ export function HazardShortcuts({ categories }: { categories: CategoryContent[] 
     <Section title={t("home.shortcuts")}>
       <ScrollView
         horizontal
+        keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
         style={styles.bleed}
         contentContainerStyle={styles.row}
@@ -33,7 +34,7 @@ export function HazardShortcuts({ categories }: { categories: CategoryContent[] 
         {hazardous.map((category) => (
           <Touchable
             key={category.id}
-            onPress={() => router.push(`/categories/${category.id}`)}
+            onPress={() => router.navigate(`/categories/${category.id}`)}
             style={[styles.shortcut, { width: 76 * fontScale }]}
           >
             <IconDisc name={iconOf(category)} tone="hazardous" size={56} />

@@ -35,7 +35,7 @@ export function PointsMap({ listings, group, onFocus, onTouch, ...view }: Points
 
   function openPin({ id }: MapPin) {
     const cluster = clusters.get(id);
-    if (!cluster) router.push(`/points/${id}`);
+    if (!cluster) router.navigate(`/points/${id}`);
     else if (!cluster.separable) setNeighbours(cluster.members);
     else
       onFocus(

@@ -5,6 +5,7 @@ import {
   type Category,
 } from "@ondeixo/contract";
 import { fold } from "@ondeixo/rules";
+import { useStore } from "@tanstack/react-form";
 import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
 import { useSchemaForm } from "../../hooks/use-schema-form";
@@ -47,6 +48,7 @@ export function CategoryForm({ category }: { category?: Category }) {
         ? api.put(`/categories/${category.id}`, categoryContentSchema, edit)
         : api.post("/categories", categoryContentSchema, { ...edit, id: idFrom(edit.name_en) }),
   });
+  const unchanged = useStore(form.store, (state) => state.isDefaultValue);
 
   return (
     <form.AppForm>
@@ -76,7 +78,7 @@ export function CategoryForm({ category }: { category?: Category }) {
           )}
         </form.AppField>
         <form.AppField name="icon">{() => <IconField />}</form.AppField>
-        {category?.point_count === 0 && (
+        {category?.point_count === 0 && unchanged && (
           <RemoveButton
             label={t("common.delete")}
             question={t("common.deleteQuestion", { name: category.name_pt })}

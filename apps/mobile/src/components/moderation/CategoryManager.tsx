@@ -48,7 +48,7 @@ export function CategoryManager() {
           <View style={layout.fill}>
             <Row
               title={textOf(category).name}
-              onPress={() => router.push(`/moderation/category?id=${category.id}`)}
+              onPress={() => router.navigate(`/moderation/category?id=${category.id}`)}
             />
           </View>
         </View>
@@ -62,7 +62,7 @@ export function CategoryManager() {
         mode="tinted"
         icon="plus"
         label={t("moderation.addCategory")}
-        onPress={() => router.push("/moderation/category")}
+        onPress={() => router.navigate("/moderation/category")}
       />
       <Loaded query={query}>
         {(categories) => <CategoryGroups categories={categories}>{rows}</CategoryGroups>}

@@ -13,7 +13,7 @@ export function ModerationRow() {
       icon="shield-check"
       title={t("moderation.title")}
       trailing={waiting > 0 ? <Badge tone="warning" label={String(waiting)} /> : undefined}
-      onPress={() => router.push("/moderation")}
+      onPress={() => router.navigate("/moderation")}
     />
   );
 }

@@ -54,7 +54,7 @@ function ProblemCard({ report: { id, kind, text, created_at, point } }: { report
           {wordAge(t, created_at, now)}
         </Text>
       </View>
-      <Touchable role="link" onPress={() => router.push(`/points/${point.id}`)}>
+      <Touchable role="link" onPress={() => router.navigate(`/points/${point.id}`)}>
         <Text variant="titleMedium" tone="brand">
           {point.name}
         </Text>

@@ -27,7 +27,7 @@ export const PointCard = memo(function PointCard({
 
   function open() {
     onOpen?.();
-    router.push(`/points/${point.id}`);
+    router.navigate(`/points/${point.id}`);
   }
 
   return (

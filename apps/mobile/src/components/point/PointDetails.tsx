@@ -67,7 +67,7 @@ export function PointDetails({ point }: { point: Point }) {
             <Button
               mode="tinted"
               label={t("hours.send")}
-              onPress={() => router.push(`/points/${point.id}/report?kind=wrong_hours`)}
+              onPress={() => router.navigate(`/points/${point.id}/report?kind=wrong_hours`)}
             />
           </Card>
         )}
