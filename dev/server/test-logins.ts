@@ -1,4 +1,4 @@
-import { USER_COLUMNS } from "@ondeixo/backend/auth/users";
+import { USER_COLUMNS } from "@ondeixo/backend/database/columns";
 import { grantModerator, signUp } from "@ondeixo/backend/controllers/accounts.controller";
 import type { Services } from "@ondeixo/backend/services";
 

@@ -77,7 +77,7 @@ describe("tokens", () => {
     const first = await addPerson();
     await refresh(first);
     const { body: second } = await refresh(first);
-    time.offset = MINUTE;
+    time.offset = 2 * MINUTE;
     const { body: third } = await refresh(second);
     expect(third.user).toEqual(first.user);
 

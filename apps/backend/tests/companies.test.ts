@@ -121,3 +121,16 @@ test("a manager's account takes the company with it, and frees the operators", a
     await db.selectFrom("collectors").select("id").where("company_id", "=", company.id).execute(),
   ).toEqual([]);
 });
+
+test("writes that race the deletion of their company get a clean answer", async () => {
+  for (let round = 0; round < 5; round++) {
+    const [{ manager }, guest] = await Promise.all([addCompany(backend), addPerson()]);
+    await manager.call("POST", "/company/invites", guest);
+    const replies = await Promise.all([
+      guest.call("POST", "/company/membership", { code: codeIn(mailTo(guest.email)[0]) }),
+      manager.call("POST", "/collectors", SAMPLE_COLLECTOR),
+      manager.call("DELETE", "/company"),
+    ]);
+    expect(Math.max(...replies.map(({ status }) => status))).toBeLessThan(500);
+  }
+});

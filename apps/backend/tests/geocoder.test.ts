@@ -19,6 +19,8 @@ test.each([
     spot(700, 0),
   ],
   ["Rua Treze de Março 250", "Rua 13 de Março, 250", "interpolated", spot(1750, 200)],
+  ["poente, rua 5, 750, perto da igreja", "Rua 5, 750", "interpolated", spot(750, 600)],
+  ["rua 24 d", "Rua Vinte e Quatro de Junho", "street", spot(1000, 400)],
   ["Rua 5, 750", "Rua 5, 750", "interpolated", spot(750, 600)],
   ["rua cinco 750 poente", "Rua 5, 750", "interpolated", spot(750, 600)],
   ["24 de junho, s/n", "Rua Vinte e Quatro de Junho", "street", spot(1000, 400)],
@@ -56,6 +58,8 @@ test.each([
   ["Bom Jesus, RS", "Bom Jesus - RS"],
   ["Palmeira dos Índios", "Palmeira dos Índios - AL"],
   ["Rua 5, 750, Centro, Sobral - CE", "Sobral - CE"],
+  ["Campinas, São Paulo", "Campinas - SP"],
+  ["crato ceara", "Crato - CE"],
   ["Fortaleza", "Fortaleza - CE"],
 ])("%s is the municipality %s", (query, label) => {
   expect(search(query)[0]).toMatchObject({ label, precision: "city" });
@@ -101,6 +105,7 @@ describe("the basic level", async () => {
     ["Bezerra de Menezes 2450", "Avenida Bezerra de Menezes, 2450"],
     ["Rua Qualquer, 12, José Walter", "Prefeito José Walter"],
     ["conjunto ceara 2", "Conjunto Ceará II"],
+    ["av santos dum", "Avenida Santos Dumont"],
     ["curitiba", "Curitiba - PR"],
   ])("finds %s", (query, start) =>
     expect(geocoder.search(query)[0].label).toMatch(new RegExp(`^${start}`)),

@@ -17,6 +17,9 @@ test.each([
   ["seg a sex 8h-12h; seg a sex 14h-17h", "Mo-Fr 08:00-12:00,14:00-17:00"],
   ["Fr 18:00-02:00", "Fr 18:00-24:00; Sa 00:00-02:00"],
   ["todos os dias, 24 horas", "Mo-Su 00:00-24:00"],
+  ["domingo fechado; todos os dias 8h às 18h", "Mo-Sa 08:00-18:00"],
+  ["Mo-Sa 08:00-12:00; Sa 14:00-18:00", "Mo-Fr 08:00-12:00; Sa 14:00-18:00"],
+  ["2a a 6a, 8h30min às 17h", "Mo-Fr 08:30-17:00"],
   ["24/7", "Mo-Su 00:00-24:00"],
   ["", ""],
 ])("%j reads as %s", (text, expected) => {
@@ -30,6 +33,9 @@ test.each([
   "seg a sex à tarde",
   "Mo-Fr 8-17 (menos quinta)",
   "Mo-Fr 9-5",
+  "seg a sex 9h às 6h",
+  "seg a sex 8h às 12h e 2h às 5h",
+  "seg/sex 8h às 17h",
   "Mo 08:75-10:00",
 ])("%j is not guessed at", (text) => expect(parseHours(text)).toBeNull());
 

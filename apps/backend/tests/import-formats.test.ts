@@ -82,3 +82,15 @@ test.each([
 ])("unusable file %# gets a message naming the cause", async (contents, cause) => {
   await expect(read(contents)).rejects.toThrow(cause);
 });
+
+test("a column that counts the rows is no house number, and a doubtful phone costs only the phone", async () => {
+  const rows = [
+    "Nº;Nome;Endereço;Lat;Lon;Materiais;Fone",
+    "1;Alfa;Praça da Sé;-3,73;-38,52;Papéis;3252-1234",
+    "2;Beta;Rua B 2;-3,75;-38,52;Remédios vencidos;(85) 3252-1234 / 99999-8888",
+  ];
+  expect(await read(rows.join("\n"))).toMatchObject([
+    { address: "Praça da Sé", phone: null },
+    { address: "Rua B 2", phone: "8532521234" },
+  ]);
+});

@@ -26,6 +26,6 @@ test("an operator migrates, imports into a running server, exports, and stops it
   expect(await batteries()).toHaveLength(30);
 
   expect((await admin("export-points")).stdout.trim().split("\n")).toHaveLength(213);
-  expect((await admin("import-points", CATALOGUE_FILE, "--set", "phone=1")).code).toBe(1);
+  expect((await admin("import-points", CATALOGUE_FILE, "--set", "name=x")).code).toBe(1);
   expect(await server.stop()).toBe(0);
 });

@@ -45,6 +45,7 @@ const UNSTORABLE = /(?![\t\n\r])[\p{Cc}\p{Cs}]/u;
 export function paragraphs(max: number, tooLong: FieldProblem = "too_long") {
   return z
     .string(problem("required"))
+    .overwrite((value) => value.replace(/[\u200b\u202a-\u202e\u2060]/g, ""))
     .trim()
     .max(max, problem(tooLong))
     .refine((value) => !UNSTORABLE.test(value), problem("bad_characters"));

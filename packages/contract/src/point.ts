@@ -14,7 +14,7 @@ import {
 import { hoursEntrySchema, weeklyHoursSchema } from "./hours";
 
 export const NATIONWIDE_LIST_LIMIT = 1000;
-export const POINT_LIMITS = { name: 80, address: 200, note: 280, categories: 23 };
+const POINT_LIMITS = { name: 80, address: 200, note: 280, categories: 23 };
 
 /** What a person or an imported file says about a point. */
 export const pointInputSchema = z
@@ -37,7 +37,7 @@ export const pointInputSchema = z
 
 export const COORD_PRECISIONS = ["published", "estimated", "approximate"] as const;
 
-/** Where an imported point came from. All null for a contributed one. */
+/** Who vouches for a point, and since when. */
 const provenanceSchema = z.object({
   source_name: z.string().nullable(),
   source_url: z.string().nullable().describe("One or more addresses, separated by a space"),

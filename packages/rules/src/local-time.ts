@@ -3,7 +3,7 @@ export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
 // Brazil has no summer time, and Hermes cannot be trusted with time zones, so offsets are fixed.
-export const FORTALEZA_UTC_OFFSET = -3;
+const FORTALEZA_UTC_OFFSET = -3;
 const OTHER_UTC_OFFSETS: Record<string, number> = {
   AC: -5,
   AM: -4,

@@ -2,16 +2,16 @@ import type { SignedIn, User } from "@ondeixo/contract";
 import { DAY_MS, MINUTE_MS } from "@ondeixo/rules";
 import { SignJWT, jwtVerify } from "jose";
 import { fromNow } from "../clock";
+import { USER_COLUMNS } from "../database/columns";
 import type { Db } from "../database/schema";
 import { ApiError } from "../http/api-error";
 import { inTransaction, type Services } from "../services";
 import { digest, randomToken } from "./secrets";
-import { USER_COLUMNS } from "./users";
 
 export const SIGN_IN_IDLE_MS = 90 * DAY_MS;
 
 const ACCESS_TOKEN_MS = 15 * MINUTE_MS;
-const LOST_REPLY_GRACE_MS = 30_000;
+const LOST_REPLY_GRACE_MS = MINUTE_MS;
 
 export async function startSignIn(services: Services, user: User): Promise<SignedIn> {
   const { id } = await services.db

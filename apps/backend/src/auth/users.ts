@@ -1,8 +1,7 @@
-import { userSchema, type User } from "@ondeixo/contract";
+import type { User } from "@ondeixo/contract";
+import { USER_COLUMNS } from "../database/columns";
 import type { Db } from "../database/schema";
 import { ApiError } from "../http/api-error";
-
-export const USER_COLUMNS = userSchema.keyof().options;
 
 /** Makes one person's writes take turns until the transaction ends. */
 export async function lockUser(db: Db, uid: string): Promise<User> {

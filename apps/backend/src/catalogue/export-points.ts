@@ -1,6 +1,6 @@
 import { formatPhone, sortByName } from "@ondeixo/rules";
 import Papa from "papaparse";
-import { PUBLIC_COLUMNS } from "../controllers/points.controller";
+import { PUBLIC_COLUMNS } from "../database/columns";
 import type { Db } from "../database/schema";
 import { FORMULA_START } from "./formulae";
 import { formatHours } from "./hours-text";

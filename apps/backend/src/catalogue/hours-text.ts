@@ -1,10 +1,18 @@
-import { hoursOverlap, splitAtMidnight, toClock, type HoursEntry } from "@ondeixo/rules";
+import {
+  WEEK_FROM_MONDAY,
+  schedulesToHours,
+  toClock,
+  type HoursEntry,
+  type Shift,
+} from "@ondeixo/rules";
 import { deburr, groupBy, range } from "es-toolkit";
 
 const OSM_DAYS = ["Su", "Mo", "Tu", "We", "Th", "Fr", "Sa"];
 
 /** Rewrites the ways that people spell hours into one: "d1-d5 8:00-12:00,14-17". */
 const SPELLINGS: [RegExp, string][] = [
+  [/^aberto |(?<=\d)min\b/g, ""],
+  [/\b([2-6])a\b/g, "$1ª"],
   [/^24\/7$|^24 ?h(oras)?$/, "d0-d6 0-24"],
   [/[ -]?feiras?\b|\./g, ""],
   [/\b(todos os dias|diariamente|daily|every day)\b/g, "d0-d6"],
@@ -22,7 +30,8 @@ const SPELLINGS: [RegExp, string][] = [
   [/(\d)h(\d\d)/g, "$1:$2"],
   [/(\d) ?(horas|hrs?|hs?)\b/g, "$1"],
   [/\s*(\b(ate as|ate|as|a|to)\b|[-–—])\s*/g, "-"],
-  [/\s*(\b(e|and)\b|[,/])\s*/g, ","],
+  // Between two days, a slash may mean "and" or "to".
+  [/\s*(\b(e|and)\b|,|(?<!d\d *)\/)\s*/g, ","],
   [/(d\d)[-,](?=\d)/g, "$1 "],
   [/[\s;|]+/g, " "],
 ];
@@ -43,22 +52,39 @@ export function parseHours(text: string): HoursEntry[] | null {
   const rules = [...plain.matchAll(RULE)];
   if (rules.map(([matched]) => matched).join("") !== plain) return null;
 
-  // "9-5" may be a working day or a night shift.
-  if (/\b([6-9]|1[0-2])(:\d\d)?-[1-5]\b/.test(plain)) return null;
-
-  let week: HoursEntry[] = [];
-  for (const [, days = "", times = ""] of rules) {
-    for (const weekday of days.split(",").flatMap(expandDays)) {
-      const added =
-        times === "off" ? [] : times.split(/[ ,]/).map((shift) => toEntry(weekday, shift));
-      // A later rule for a day is an exception to the earlier one, unless it adds another shift.
-      if (times === "off" || hoursOverlap([...week, ...added])) {
-        week = week.filter((entry) => entry.weekday !== weekday);
-      }
-      week.push(...added);
+  const shiftsByDay = new Map<number, { shifts: Shift[]; days: string }>();
+  // The widest rule goes first, so that "closed on Sunday" is an exception wherever it stands.
+  for (const { days, weekdays, shifts } of rules
+    .map(readRule)
+    .sort((a, b) => b.weekdays.length - a.weekdays.length)) {
+    if (!shifts) return null;
+    for (const weekday of weekdays) {
+      const earlier = shiftsByDay.get(weekday);
+      shiftsByDay.set(weekday, {
+        days,
+        shifts: earlier?.days === days ? [...earlier.shifts, ...shifts] : shifts,
+      });
     }
   }
-  return week.flatMap(splitAtMidnight);
+  return schedulesToHours(
+    [...shiftsByDay].map(([weekday, { shifts }]) => ({ weekdays: [weekday], shifts })),
+  );
+}
+
+/** `shifts` is null for "9-5" and "8-12, 2-5", which may be on a twelve-hour clock. */
+function readRule([, days = "", times = ""]: string[]) {
+  const ranges = times === "off" ? [] : times.split(/[ ,]/);
+  const shifts = ranges.map(toShift);
+  const isDoubtful = shifts.some(
+    ({ opens, closes }, index) =>
+      (closes < opens && opens < "13:00" && !ranges[index]?.includes("-0")) ||
+      opens < (shifts[index - 1]?.opens ?? ""),
+  );
+  return {
+    days,
+    weekdays: days.split(",").flatMap(expandDays),
+    shifts: isDoubtful ? null : shifts,
+  };
 }
 
 function expandDays(days: string): number[] {
@@ -69,19 +95,19 @@ function expandDays(days: string): number[] {
   return range(count).map((offset) => (first + offset) % 7);
 }
 
-function toEntry(weekday: number, times: string): HoursEntry {
+function toShift(times: string): Shift {
   const [opens = "", closes = ""] = times.split("-").map((time) => {
     const [hour = 0, minute = 0] = time.split(":").map(Number);
     return toClock(hour * 60 + minute);
   });
-  return { weekday, opens, closes };
+  return { opens, closes };
 }
 
 /** Writes OpenStreetMap's `opening_hours`, Monday first. */
 export function formatHours(hours: HoursEntry[]): string {
   const byDay = groupBy(hours, ({ weekday }) => weekday);
   const runs: { first: number; last: number; times: string }[] = [];
-  for (const day of [1, 2, 3, 4, 5, 6, 0]) {
+  for (const day of WEEK_FROM_MONDAY) {
     const times = (byDay[day] ?? []).map(({ opens, closes }) => `${opens}-${closes}`).join();
     const run = runs.at(-1);
     if (run?.times === times) run.last = day;

@@ -1,7 +1,7 @@
 import type { CategoryContent, PointInput } from "@ondeixo/contract";
 import { isOfferedIn, type Municipality } from "@ondeixo/rules";
 import { sql, type Insertable } from "kysely";
-import { OWN_COLUMNS } from "../controllers/points.controller";
+import { OWN_COLUMNS } from "../database/columns";
 import type { Db, Tables } from "../database/schema";
 import type { Atlas } from "../geo/atlas";
 import { ApiError } from "../http/api-error";

@@ -1,7 +1,8 @@
 import type { SignIn, SignUp, SignedIn, User } from "@ondeixo/contract";
 import { hashPassword, isPasswordOf } from "../auth/passwords";
 import { startSignIn } from "../auth/sign-ins";
-import { USER_COLUMNS, lockUser } from "../auth/users";
+import { lockUser } from "../auth/users";
+import { USER_COLUMNS } from "../database/columns";
 import type { Db } from "../database/schema";
 import { ApiError } from "../http/api-error";
 import { inTransaction, type Services } from "../services";

@@ -76,13 +76,13 @@ export function deleteCategory(db: Db, id: string): Promise<void> {
       await tx.deleteFrom("categories").where("id", "=", id).returning("id").executeTakeFirst(),
     );
     for (const table of ["points", "collectors"] as const) {
-      const user = await tx
+      const holder = await tx
         .selectFrom(table)
         .select("id")
         .where(sql<boolean>`${id} = any(category_ids)`)
         .limit(1)
         .executeTakeFirst();
-      if (user) throw new ApiError("category_in_use");
+      if (holder) throw new ApiError("category_in_use");
     }
   });
 }

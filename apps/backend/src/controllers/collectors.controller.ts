@@ -5,6 +5,7 @@ import type { Db } from "../database/schema";
 import { ApiError, orNotFound } from "../http/api-error";
 import { inTransaction, type Services } from "../services";
 import { holdCategories } from "./categories.controller";
+import { holdCompany } from "./companies.controller";
 
 const COLLECTOR_COLUMNS = collectorSchema.keyof().options;
 const MOST_COLLECTORS = 5000;
@@ -39,6 +40,7 @@ export function createCollector(
   input: CollectorInput,
 ): Promise<Collector> {
   return inTransaction(services, async ({ db, clock }) => {
+    await holdCompany(db, key.company_id);
     await holdCategories(db, input.category_ids);
     const { count } = await db
       .selectFrom("collectors")

@@ -1,27 +1,17 @@
-import {
-  companySchema,
-  type Company,
-  type CompanySettings,
-  type NewCompany,
-  type User,
-} from "@ondeixo/contract";
+import type { Company, CompanySettings, NewCompany, User } from "@ondeixo/contract";
 import { lockUser } from "../auth/users";
+import { COMPANY_COLUMNS } from "../database/columns";
 import type { Db } from "../database/schema";
 import { ApiError, orNotFound } from "../http/api-error";
 import { nextReportAt } from "../reports/periods";
 import { inTransaction, type Services } from "../services";
 import { NO_COMPANY } from "./members.controller";
 
-export const COMPANY_COLUMNS = companySchema.keyof().options;
+const selectCompany = (db: Db, id: string) =>
+  db.selectFrom("companies").select(COMPANY_COLUMNS).where("id", "=", id);
 
 export async function getCompany(db: Db, id: string): Promise<Company> {
-  return orNotFound(
-    await db
-      .selectFrom("companies")
-      .select(COMPANY_COLUMNS)
-      .where("id", "=", id)
-      .executeTakeFirst(),
-  );
+  return orNotFound(await selectCompany(db, id).executeTakeFirst());
 }
 
 export function createCompany(
@@ -79,7 +69,12 @@ export async function editCompany(
 
 /** Collectors, history and invites go with it. */
 export async function deleteCompany(transaction: Db, id: string): Promise<void> {
-  await transaction.selectFrom("companies").select("id").where("id", "=", id).forUpdate().execute();
+  await selectCompany(transaction, id).forUpdate().execute();
   await transaction.updateTable("users").set(NO_COMPANY).where("company_id", "=", id).execute();
   await transaction.deleteFrom("companies").where("id", "=", id).execute();
+}
+
+/** Keeps the company from being deleted until the transaction ends. Take it before any other lock. */
+export async function holdCompany(transaction: Db, id: string): Promise<Company> {
+  return orNotFound(await selectCompany(transaction, id).forKeyShare().executeTakeFirst());
 }

@@ -4,11 +4,12 @@ import { pick } from "es-toolkit";
 import { lockUser } from "../auth/users";
 import { ownIdentity } from "../catalogue/identity";
 import { insertPoints, placePoint, updatePoint } from "../catalogue/write-point";
+import { OWN_COLUMNS, PUBLIC_COLUMNS } from "../database/columns";
 import type { Db } from "../database/schema";
 import { ApiError } from "../http/api-error";
 import { inTransaction, type Services } from "../services";
 import { holdCategories } from "./categories.controller";
-import { OWN_COLUMNS, PUBLIC_COLUMNS, findPoint, getEditablePoint } from "./points.controller";
+import { findPoint, getEditablePoint } from "./points.controller";
 
 const MOST_PENDING = 25;
 
@@ -24,7 +25,9 @@ export function createPoint(
     const sentBefore = await findPoint(db, id);
     // After a lost reply, the person may have changed the form before sending it again.
     if (sentBefore)
-      return sentBefore.version === 1 ? applyEdit(within, user, sentBefore, input) : sentBefore;
+      return sentBefore.status === "pending"
+        ? applyEdit(within, user, sentBefore, input)
+        : sentBefore;
 
     await requireRoomInQueue(db, user);
     const placed = placePoint(input, await holdCategories(db, input.category_ids), atlas);
@@ -74,9 +77,12 @@ async function applyEdit(
     input,
     point.owner_uid === user.uid ? "owner" : "moderator",
   );
+  if (point.status === "rejected" && status === "pending") await requireRoomInQueue(db, user);
+  const moved = point.lat !== input.lat || point.lon !== input.lon;
   return updatePoint(db, point, {
     ...placed,
     status,
+    ...(moved && { coord_precision: null }),
     ...(status !== "rejected" && { reject_reason: null }),
   });
 }

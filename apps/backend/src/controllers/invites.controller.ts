@@ -6,7 +6,7 @@ import { fromNow } from "../clock";
 import { ApiError, orNotFound } from "../http/api-error";
 import { inviteMail } from "../mail/invite-mail";
 import { inTransaction, type Services } from "../services";
-import { getCompany } from "./companies.controller";
+import { holdCompany } from "./companies.controller";
 
 export const INVITE_DAYS = 7;
 const COLUMNS = inviteSchema.keyof().options;
@@ -31,21 +31,24 @@ export async function invite(
 ): Promise<Invite> {
   const { db, clock, limits, mailer } = services;
   const { id, company_id, email } = wanted;
+  const findSentBefore = () =>
+    db.selectFrom("invites").select(COLUMNS).where("id", "=", id).executeTakeFirst();
+  const sentBefore = await findSentBefore();
+  if (sentBefore) return sentBefore;
   await limits.spend("invitesFromManager", manager.uid);
   await limits.spend("invitesToRecipient", email);
 
-  const company = await getCompany(db, company_id);
   const code = randomCode();
-  const created = await db
-    .insertInto("invites")
-    .values({ ...wanted, code_hash: digest(code), created_at: fromNow(clock) })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning(COLUMNS)
-    .executeTakeFirst();
-  if (!created)
-    return orNotFound(
-      await db.selectFrom("invites").select(COLUMNS).where("id", "=", id).executeTakeFirst(),
-    );
+  const { company, created } = await db.transaction().execute(async (tx) => ({
+    company: await holdCompany(tx, company_id),
+    created: await tx
+      .insertInto("invites")
+      .values({ ...wanted, code_hash: digest(code), created_at: fromNow(clock) })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning(COLUMNS)
+      .executeTakeFirst(),
+  }));
+  if (!created) return orNotFound(await findSentBefore());
 
   const toAddress = db
     .deleteFrom("invites")
@@ -84,12 +87,12 @@ export async function acceptInvite(
   await services.limits.spend("codeGuesses", uid);
   return inTransaction(services, async (within) => {
     const { db } = within;
-    if ((await lockUser(db, uid)).company_id) throw new ApiError("already_in_company");
-    const found = await openInvites(within)
-      .where("code_hash", "=", digest(code))
-      .forUpdate()
-      .executeTakeFirst();
+    const withCode = openInvites(within).where("code_hash", "=", digest(code));
+    const found = await withCode.executeTakeFirst();
     if (!found) throw new ApiError("bad_code");
+    const company = await holdCompany(db, found.company_id);
+    if ((await lockUser(db, uid)).company_id) throw new ApiError("already_in_company");
+    if (!(await withCode.forUpdate().executeTakeFirst())) throw new ApiError("bad_code");
 
     await db.updateTable("invites").set({ accepted: true }).where("id", "=", found.id).execute();
     await db
@@ -97,6 +100,6 @@ export async function acceptInvite(
       .set({ company_id: found.company_id, company_role: "operator" })
       .where("uid", "=", uid)
       .execute();
-    return getCompany(db, found.company_id);
+    return company;
   });
 }

@@ -2,10 +2,11 @@ import type { OwnPoint, PageQuery, PendingPoint } from "@ondeixo/contract";
 import { fortalezaDate } from "@ondeixo/rules";
 import { uniq } from "es-toolkit";
 import { updatePoint } from "../catalogue/write-point";
+import { OWN_COLUMNS } from "../database/columns";
 import type { Db } from "../database/schema";
 import { ApiError, orNotFound } from "../http/api-error";
 import type { Services } from "../services";
-import { OWN_COLUMNS, findDuplicates, findPoint } from "./points.controller";
+import { findDuplicates, findPoint } from "./points.controller";
 
 type Seen = { id: string; version: number };
 

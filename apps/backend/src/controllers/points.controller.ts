@@ -1,16 +1,8 @@
-import {
-  ownPointSchema,
-  pointSchema,
-  type OwnPoint,
-  type Point,
-  type User,
-} from "@ondeixo/contract";
+import type { OwnPoint, Point, User } from "@ondeixo/contract";
 import { DUPLICATE_METERS, metersBetween, sharesCategory, type Position } from "@ondeixo/rules";
+import { OWN_COLUMNS, PUBLIC_COLUMNS } from "../database/columns";
 import type { Db } from "../database/schema";
 import { ApiError, orNotFound } from "../http/api-error";
-
-export const PUBLIC_COLUMNS = pointSchema.keyof().options;
-export const OWN_COLUMNS = ownPointSchema.keyof().options;
 
 /** More than 30 m anywhere in Brazil. */
 const NEARBY_DEGREES = 0.0004;

@@ -5,9 +5,9 @@ import {
   type ProblemInput,
   type ProblemReport,
 } from "@ondeixo/contract";
+import { OWN_COLUMNS } from "../database/columns";
 import type { Db } from "../database/schema";
 import { orNotFound } from "../http/api-error";
-import { OWN_COLUMNS } from "./points.controller";
 
 const COLUMNS = problemReportSchema.keyof().options;
 

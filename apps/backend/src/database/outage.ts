@@ -21,3 +21,8 @@ export function describeOutage(error: NodeJS.ErrnoException): string {
     ? `PostgreSQL refused the connection (${error.message}). Check the user, password and database in DATABASE_URL.`
     : `PostgreSQL does not answer (${error.message || error.code}). Start it, or set DATABASE_URL to its address.`;
 }
+
+/** A deadlock, or a row deleted under a write. The transaction was undone and can be tried again. */
+export function isLostRace(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && ["40P01", "23503"].includes(error.code ?? "");
+}

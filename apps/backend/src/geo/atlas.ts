@@ -6,7 +6,7 @@ import { buildStreets } from "./import/build-streets";
 import { readAddresses } from "./import/read-addresses";
 import { readMapIndex, type MapIndex } from "./map-index";
 import { createMunicipalityFinder, type MunicipalityFinder } from "./municipality";
-import { createRouter, type Router } from "./router/router";
+import { createRoadRouter, type Router } from "./router/router";
 import { loadTowns } from "./towns";
 
 /** What the server knows about places. */
@@ -28,7 +28,7 @@ export async function loadAtlas(mapFolder?: string): Promise<Atlas> {
     level: full ? "full" : "basic",
     municipalityAt,
     geocoder: createGeocoder(index, places.towns, municipalityAt),
-    route: createRouter(index.roads),
+    route: createRoadRouter(index.roads),
   };
 }
 

@@ -1,7 +1,7 @@
 import type { ErrorHandler } from "hono";
 import { HTTPException } from "hono/http-exception";
 import type { Logger } from "pino";
-import { isOutage } from "../database/outage";
+import { isLostRace, isOutage } from "../database/outage";
 import { ApiError } from "../http/api-error";
 import { MailError } from "../mail/mailer";
 
@@ -15,6 +15,8 @@ export function answerError(logger: Logger): ErrorHandler {
     // Only the stack: a database error's other properties can quote a row.
     logger.error({ stack: error.stack }, "request failed");
     if (error instanceof MailError) return new ApiError("mail_failed").answer(c);
-    return new ApiError(isOutage(error) ? "unavailable" : "internal").answer(c);
+    return new ApiError(isOutage(error) || isLostRace(error) ? "unavailable" : "internal").answer(
+      c,
+    );
   };
 }

@@ -2,7 +2,7 @@ import { MINUTE_MS } from "@ondeixo/rules";
 import { range } from "es-toolkit";
 import type { NotNull } from "kysely";
 import { fromNow } from "../clock";
-import { COMPANY_COLUMNS } from "../controllers/companies.controller";
+import { COMPANY_COLUMNS } from "../database/columns";
 import type { Services } from "../services";
 import { nextReportAt, scheduledPeriod } from "./periods";
 import { sendReport } from "./send-report";

@@ -1,7 +1,7 @@
 import type { Company } from "@ondeixo/contract";
 import { MINUTE_MS } from "@ondeixo/rules";
 import { fromNow } from "../clock";
-import { COMPANY_COLUMNS } from "../controllers/companies.controller";
+import { COMPANY_COLUMNS } from "../database/columns";
 import { ApiError } from "../http/api-error";
 import type { Services } from "../services";
 import { buildReport } from "./build-report";
@@ -32,7 +32,7 @@ export async function sendReportNow(services: Services, companyId: string): Prom
     )
     .returning(COMPANY_COLUMNS)
     .executeTakeFirst();
-  if (!company) throw new ApiError("report_too_soon").retryIn(SLOT_MS);
+  if (!company) throw new ApiError("report_too_soon");
 
   try {
     await limits.spend("reportsToRecipient", company.report_email);

@@ -84,11 +84,8 @@ export function teamRoutes(services: Services) {
   return createRouter()
     .openapi(routes.invite, async (c) => {
       const { user, companyId } = c.var;
-      const wanted = {
-        id: newRecordId(c, companyId),
-        company_id: companyId,
-        ...c.req.valid("json"),
-      };
+      const { email } = c.req.valid("json");
+      const wanted = { id: newRecordId(c, `${companyId} ${email}`), company_id: companyId, email };
       return c.json(await invite(services, user, wanted), 201);
     })
     .openapi(routes.invites, async (c) =>

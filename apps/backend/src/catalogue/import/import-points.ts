@@ -2,7 +2,7 @@ import { chunk } from "es-toolkit";
 import { sql } from "kysely";
 import { randomUUID } from "node:crypto";
 import { listCategories } from "../../controllers/categories.controller";
-import { PUBLIC_COLUMNS } from "../../controllers/points.controller";
+import { PUBLIC_COLUMNS } from "../../database/columns";
 import type { Db } from "../../database/schema";
 import type { Services } from "../../services";
 import { insertPoints, updatePoint } from "../write-point";

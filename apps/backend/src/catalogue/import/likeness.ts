@@ -4,11 +4,12 @@ import { indexByPosition } from "../../geo/nearest";
 import type { ImportedFields, ParsedRow } from "./parse-rows";
 
 /** Two sources can put one place this far apart. */
-export const FARTHEST_TWIN_METERS = 1000;
+const FARTHEST_TWIN_METERS = 1000;
 const NEARBY_METERS = { exact: 200, approximate: 600 };
 /** Two depots that each take this many kinds of waste do not stand side by side. */
 const DEPOT_CATEGORIES = 7;
-const SMALL_WORDS = /^(d[aeo]s?|e|r|rua|av|avenida)$/;
+const COMMON_WORDS =
+  /^(d[aeo]s?|e|r|rua|av|avenida|farmacias?|drogarias?|(super)?mercados?|mercadinho|lojas?|escola|colegio|posto|praca|shopping|associacao)$/;
 const CANDIDATES_PER_ROW = 20;
 
 /** Pairs rows with the points from other sources that they probably describe, one row to a point. */
@@ -44,20 +45,28 @@ function isProbablySame(a: ImportedFields, b: ImportedFields): boolean {
   const rough = [a, b].some(({ coord_precision }) => coord_precision === "approximate");
   const nearby = meters <= NEARBY_METERS[rough ? "approximate" : "exact"];
   const [nameA, nameB] = [words(a.name), words(b.name)];
-  const sameChain = nameA[0] === nameB[0];
-  const sameName = isSubset(nameA, nameB) || isSubset(nameB, nameA);
+  const named = nameA.length > 0 && nameB.length > 0;
+  const sameChain = named && nameA[0] === nameB[0];
+  const sameName = named && (isSubset(nameA, nameB) || isSubset(nameB, nameA));
   const sameDoor = hasSameDoor(a.address, b.address);
-  const isDepot = [a, b].some(({ category_ids }) => category_ids.length >= DEPOT_CATEGORIES);
+  const bothDepots = [a, b].every(({ category_ids }) => category_ids.length >= DEPOT_CATEGORIES);
 
-  if (nearby) return sameChain || sameName || sameDoor || isDepot;
+  if (nearby) return sameChain || sameName || sameDoor || bothDepots;
   // Farther apart, one sign is not enough: a chain has many shops of one name.
-  return [sameChain || sameName, sameDoor, isDepot && sameName].filter(Boolean).length >= 2;
+  return (sameDoor && (sameChain || sameName)) || (bothDepots && sameName);
+}
+
+/** Whether a row with a known id is too unlike that point to be a correction of it. */
+export function isAnotherPlace(a: ImportedFields, b: ImportedFields): boolean {
+  const meters = metersBetween(a, b);
+  if (fold(a.name) !== fold(b.name)) return meters > DUPLICATE_METERS;
+  return meters > FARTHEST_TWIN_METERS && fold(a.address) !== fold(b.address);
 }
 
 const words = (text: string) =>
   fold(text)
     .split(" ")
-    .filter((word) => !SMALL_WORDS.test(word));
+    .filter((word) => !COMMON_WORDS.test(word));
 
 function hasSameDoor(a: string, b: string): boolean {
   const [doorA, doorB] = [a, b].map((address) => /^([^,]+),\s*(\d+)/.exec(address));

@@ -6,34 +6,36 @@ type Key = keyof ParsedRow["point"];
 /** Fields that only make sense together change together. */
 const GROUPS: (keyof ImportedFields)[][] = [
   ["name"],
-  ["address", "neighbourhood", "lat", "lon", "coord_precision", "category_ids"],
+  ["address", "neighbourhood"],
+  ["lat", "lon", "coord_precision", "category_ids"],
   ["hours"],
   ["phone"],
   ["note"],
-  ["source_name", "source_url", "source_date"],
 ];
+const SOURCE: (keyof ImportedFields)[] = ["source_name", "source_url", "source_date"];
 
 /**
  * What a row changes in a point that was imported before. A field that differs from what imports
  * last wrote was edited by a person, and their edit stands.
  */
 export function mergeRow(
-  { point, stated }: ParsedRow,
+  { point, stated, unread }: ParsedRow,
   imported: ImportedFields,
   current: ImportedFields,
 ) {
   const differs = (from: ImportedFields) => (key: keyof ImportedFields) =>
     !isEqual(from[key], current[key]);
   const changed: Key[] = [];
-  let keepsEdit = false;
+  const kept: Key[] = [];
 
-  for (const group of GROUPS) {
+  for (const group of [...GROUPS, SOURCE]) {
     const wanted = group.filter((key) => stated.includes(key)).filter(differs(point));
-    if (wanted.length === 0) continue;
-    if (group.some(differs(imported))) keepsEdit = true;
-    else changed.push(...wanted);
+    // A newer date must not vouch for facts that were not taken from the file.
+    const wouldMislead = group === SOURCE && kept.length + unread.length > 0;
+    if (group.some(differs(imported))) kept.push(...wanted);
+    else if (!wouldMislead) changed.push(...wanted);
   }
   if (changed.includes("lat") || changed.includes("lon")) changed.push("city", "state");
   const changes: Partial<ParsedRow["point"]> = pick(point, changed);
-  return { changes, keepsEdit };
+  return { changes, kept };
 }

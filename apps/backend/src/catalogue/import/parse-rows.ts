@@ -9,8 +9,8 @@ import {
   type PointInput,
   type Provenance,
 } from "@ondeixo/contract";
-import { fold, type Municipality } from "@ondeixo/rules";
-import { memoize } from "es-toolkit";
+import { fold, parsePhone, type Municipality } from "@ondeixo/rules";
+import { difference, memoize } from "es-toolkit";
 import { z } from "zod";
 import { parseDecimal } from "../../files/decimal";
 import type { Atlas } from "../../geo/atlas";
@@ -38,9 +38,12 @@ export type ParsedRow = {
   point: ImportedFields & Municipality;
   /** The fields that the file speaks of. On a later import, the others keep their values. */
   stated: string[];
+  /** Optional fields whose text could not be understood. */
+  unread: Field[];
 };
 
 const MAX_ID_LENGTH = 200;
+const SOUTH_OF_BRAZIL = -34;
 
 export function parseRows(selected: SelectedRow[], categories: CategoryContent[], atlas: Atlas) {
   const dates = createDateReader(selected.map(({ texts }) => texts.source_date ?? ""));
@@ -51,6 +54,7 @@ export function parseRows(selected: SelectedRow[], categories: CategoryContent[]
   function parseRow({ at, fault, texts }: SelectedRow): ParsedRow {
     if (fault) throw new RowError(fault);
     const hours = readHours(texts.hours ?? "");
+    const phone = parsePhone(texts.phone?.split(/[/;|]| (?:e|ou) /)[0] ?? "");
     const fields = validate(texts, {
       ...texts,
       address: joinAddress(texts),
@@ -58,27 +62,36 @@ export function parseRows(selected: SelectedRow[], categories: CategoryContent[]
       lon: readDegrees(texts, "lon"),
       category_ids: readCategories(texts.category_ids ?? ""),
       hours,
+      phone,
       coord_precision: fold(texts.coord_precision ?? "") || null,
       source_date: dates.read(texts.source_date ?? ""),
     });
+    if (fields.lat < SOUTH_OF_BRAZIL && fields.lon > SOUTH_OF_BRAZIL) {
+      throw new RowError("the position is outside Brazil; lat and lon look swapped");
+    }
     const point = placePoint({ ...fields, city: texts.city }, categories, atlas);
-    const identity = identify(texts, point);
-    if (!hours)
-      result.warnings.push({
-        at,
-        text: `hours ${JSON.stringify(texts.hours)} cannot be read, and are left out`,
-      });
+    const unread = (["hours", "phone"] as const).filter(
+      (field) => texts[field] && !{ hours, phone }[field],
+    );
     return {
       at,
-      identity,
+      identity: identityOf(texts, point),
       point,
-      stated: Object.keys(texts).filter((field) => hours ?? field !== "hours"),
+      unread,
+      stated: difference(Object.keys(texts), unread),
     };
   }
 
   for (const row of selected) {
     try {
-      result.rows.push(parseRow(row));
+      const parsed = parseRow(row);
+      result.rows.push(parsed);
+      for (const field of parsed.unread) {
+        result.warnings.push({
+          at: row.at,
+          text: `${field} ${JSON.stringify(row.texts[field])} cannot be read, so the cell is ignored`,
+        });
+      }
     } catch (error) {
       if (!(error instanceof RowError || error instanceof ApiError)) throw error;
       result.invalid.push({ at: row.at, text: error.message });
@@ -105,7 +118,6 @@ function validate(texts: FieldTexts, values: unknown): ImportedFields {
   throw new RowError(causes.join("; "));
 }
 
-/** An address that already ends in a number is whole, and the "number" column counts the rows. */
 function joinAddress({ address, number }: FieldTexts): string | undefined {
   return address && number && !/,\s*(\d|s\/?n)/i.test(address) ? `${address}, ${number}` : address;
 }
@@ -118,7 +130,7 @@ function readDegrees(texts: FieldTexts, field: "lat" | "lon"): number | undefine
   throw new RowError(`${field} "${text}" is not in decimal degrees, such as -3.7275`);
 }
 
-function identify({ source_id }: FieldTexts, { name, lat, lon }: ImportedFields): string {
+function identityOf({ source_id }: FieldTexts, { name, lat, lon }: ImportedFields): string {
   if (!source_id) return `${fold(name)}@${lat.toFixed(5)},${lon.toFixed(5)}`;
   if (optionalText(MAX_ID_LENGTH).safeParse(source_id).success) return source_id;
   throw new RowError(`source_id must be plain text of at most ${MAX_ID_LENGTH} characters`);

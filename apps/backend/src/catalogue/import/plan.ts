@@ -1,8 +1,8 @@
 import type { Point } from "@ondeixo/contract";
-import { fold, metersBetween } from "@ondeixo/rules";
+import { isUnchanged, metersBetween } from "@ondeixo/rules";
 import { isEqual } from "es-toolkit";
 import { ownIdentity } from "../identity";
-import { FARTHEST_TWIN_METERS, pairTwins } from "./likeness";
+import { isAnotherPlace, pairTwins } from "./likeness";
 import { mergeRow } from "./merge";
 import type { ImportedFields, ParsedRow } from "./parse-rows";
 
@@ -23,7 +23,7 @@ export type Step = { row: ParsedRow; why?: string } & (
 export function planImport(rows: ParsedRow[], known: Known, keepDuplicates: boolean): Step[] {
   const points = new Map(known.points.map((point) => [point.id, point]));
   const records = new Map(known.records.map((record) => [record.identity, record]));
-  const ownIdentities = new Set(known.points.map(({ id }) => ownIdentity(id)));
+  const byOwnIdentity = new Map(known.points.map((point) => [ownIdentity(point.id), point]));
   const newRows = rows.filter(({ identity }) => !records.has(identity));
   const twins = pairTwins(newRows, keepDuplicates ? [] : fromOtherSources(rows, known));
   const seen = new Map<string, ParsedRow>();
@@ -35,7 +35,9 @@ export function planImport(rows: ParsedRow[], known: Known, keepDuplicates: bool
 
     const record = records.get(row.identity);
     if (record) return planReimport(row, record.fields, points.get(record.point_id ?? ""));
-    if (ownIdentities.has(row.identity)) return { row, outcome: "unchanged" };
+    // A contributed point in one of our exports. It is its owner's to change, not a file's.
+    const own = byOwnIdentity.get(row.identity);
+    if (own) return { row, outcome: isUnchanged(own, row.point) ? "unchanged" : "edited" };
 
     const twin = twins.get(row);
     if (!twin) return { row, outcome: "added" };
@@ -70,10 +72,7 @@ function planRepeat(row: ParsedRow, earlier: ParsedRow): Step {
 }
 
 function planReimport(row: ParsedRow, imported: ImportedFields, point: Point | undefined): Step {
-  const isAnotherPlace =
-    fold(row.point.name) !== fold(imported.name) &&
-    metersBetween(row.point, imported) > FARTHEST_TWIN_METERS;
-  if (isAnotherPlace && row.point.name !== point?.name) {
+  if (isAnotherPlace(row.point, imported) && (!point || isAnotherPlace(row.point, point))) {
     return {
       row,
       outcome: "invalid",
@@ -82,9 +81,10 @@ function planReimport(row: ParsedRow, imported: ImportedFields, point: Point | u
   }
   if (!point) return { row, outcome: "removed" };
 
-  const { changes, keepsEdit } = mergeRow(row, imported, point);
-  const why = Object.keys(changes).join(", ");
-  if (why)
-    return { row, outcome: "updated", why, point, changes, fields: { ...imported, ...changes } };
-  return { row, outcome: keepsEdit ? "edited" : "unchanged" };
+  const { changes, kept } = mergeRow(row, imported, point);
+  const changed = Object.keys(changes).join(", ");
+  if (!changed)
+    return { row, outcome: kept.length > 0 ? "edited" : "unchanged", why: kept.join(", ") };
+  const why = kept.length > 0 ? `${changed}; kept as edited here: ${kept.join(", ")}` : changed;
+  return { row, outcome: "updated", why, point, changes, fields: { ...imported, ...changes } };
 }

@@ -53,8 +53,15 @@ function fieldReaders(headers: string[], set: Assignment[]): Map<Field, CellRead
       throw new UsageError(`--set cannot fill "${column}". It takes: ${FIELDS.join(", ")}.`);
     readers.set(field, templateReader(headers, value));
   }
+  // To the left of the street, a "Nº" column counts the rows.
+  const streetAt = headers.findIndex((header) => fieldOf(header) === "address");
+  const afterStreet = headers.map((header, index) =>
+    streetAt >= 0 && index > streetAt ? header : "",
+  );
   for (const field of FIELDS) {
-    const reader = readers.get(field) ?? findColumn(headers, headerKeysOf(field));
+    const reader =
+      readers.get(field) ??
+      findColumn(field === "number" ? afterStreet : headers, headerKeysOf(field));
     if (reader) readers.set(field, reader);
   }
 

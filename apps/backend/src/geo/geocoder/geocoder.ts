@@ -12,9 +12,11 @@ import { flatMeters } from "../geometry";
 import type { MapIndex } from "../map-index";
 import type { MunicipalityFinder } from "../municipality";
 import type { Town } from "../towns";
+import { createAddressFinder } from "./address-at";
 import { createLocalities, prominence } from "./localities";
 import { readQuery, type Query } from "./read-query";
 import { createStreetSearch, type Candidate } from "./street-search";
+import { splitWords } from "./words";
 
 export type Geocoder = {
   /** Suggestions, best first. */
@@ -39,6 +41,7 @@ export function createGeocoder(
   const bairros = createBairros(index.bairros);
   const localities = createLocalities(bairros.all, towns);
   const streets = createStreetSearch(index.streets, bairros, municipalityAt);
+  const addressAt = createAddressFinder(index.streets);
   const postcodes = new Map(index.postcodes.map((postcode) => [postcode.cep, postcode]));
 
   const asBairro =
@@ -61,13 +64,15 @@ export function createGeocoder(
 
   function findLocalities({ words, readings, inFortaleza }: Query): Scored[] {
     const townWords = inFortaleza ? [] : words;
+    const namedTowns = localities.towns.exact(townWords);
+    const withState = namedTowns.every(({ city }) => splitWords(city).length < words.length);
     // The first reading sees the most of the query's end, so it knows best where the place is.
     const locality = readings.find((reading) => reading.bairros.length + reading.towns.length > 0);
     return [
       ...localities.bairros.exact(words).map(asBairro(4)),
-      ...localities.bairros.close(words, true).map(asBairro(0.98)),
-      ...localities.towns.exact(townWords).map(asTown(1, 0.8)),
-      ...localities.towns.close(townWords, true).map(asTown(0.65, 0.12)),
+      ...localities.bairros.close(words, true).map(asBairro(1.15)),
+      ...namedTowns.map(asTown(withState ? 3 : 1, 0.07)),
+      ...localities.towns.close(townWords, true).map(asTown(0.75, 0.15)),
       ...(locality?.bairros ?? []).map(asBairro(FALLBACK_SCORE)),
       ...(locality?.towns ?? []).map(asTown(FALLBACK_SCORE, 0.01)),
     ];
@@ -129,7 +134,7 @@ export function createGeocoder(
       const municipality = municipalityAt(position);
       if (!municipality) return undefined;
       const precision = isFortaleza(municipality) ? "neighbourhood" : "city";
-      return toPlace({ position, municipality, precision, ...streets.addressAt(position) });
+      return toPlace({ position, municipality, precision, ...addressAt(position) });
     },
   };
 }

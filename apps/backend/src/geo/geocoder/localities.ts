@@ -2,7 +2,7 @@ import { FORTALEZA_CENTRE, fold, isFortaleza, type Bairro } from "@ondeixo/rules
 import { groupBy } from "es-toolkit";
 import SearchableMap from "minisearch/SearchableMap";
 import type { Town } from "../towns";
-import { normalise, splitWords } from "./words";
+import { beginnings, normalise, splitWords } from "./words";
 
 const CAPITALS =
   `Aracaju SE, Belém PA, Belo Horizonte MG, Boa Vista RR, Brasília DF, Campo Grande MS,
@@ -12,11 +12,21 @@ const CAPITALS =
     /,\s+/,
   );
 
+// prettier-ignore
+const STATE_NAMES: Record<string, string> = {
+  AC: "Acre", AL: "Alagoas", AM: "Amazonas", AP: "Amapá", BA: "Bahia", CE: "Ceará",
+  DF: "Distrito Federal", ES: "Espírito Santo", GO: "Goiás", MA: "Maranhão", MG: "Minas Gerais",
+  MS: "Mato Grosso do Sul", MT: "Mato Grosso", PA: "Pará", PB: "Paraíba", PE: "Pernambuco",
+  PI: "Piauí", PR: "Paraná", RJ: "Rio de Janeiro", RN: "Rio Grande do Norte", RO: "Rondônia",
+  RR: "Roraima", RS: "Rio Grande do Sul", SC: "Santa Catarina", SE: "Sergipe", SP: "São Paulo",
+  TO: "Tocantins",
+};
+
 /** What people still call some bairros. */
 const OTHER_NAMES: Record<string, string[]> = {
   Tauape: ["São João do Tauape"],
   Ellery: ["Vila Ellery"],
-  "Prefeito José Walter": ["José Walter", "Conjunto José Walter"],
+  "Prefeito José Walter": ["José Walter", "Zé Walter", "Conjunto José Walter"],
   "Engenheiro Luciano Cavalcante": ["Luciano Cavalcante"],
   "Manoel Sátiro": ["Vila Manoel Sátiro"],
   Panamericano: ["Pan Americano"],
@@ -37,7 +47,11 @@ export function createLocalities(bairros: Bairro[], towns: Town[]) {
       ...name.replace(/ I+$/, "").split("/"),
       ...(OTHER_NAMES[name] ?? []),
     ]),
-    towns: indexByPhrase(seatsOf(towns), ({ city, state }) => [city, `${city} ${state}`]),
+    towns: indexByPhrase(seatsOf(towns), ({ city, state }) => [
+      city,
+      `${city} ${state}`,
+      `${city} ${STATE_NAMES[state]}`,
+    ]),
     states: new Set(towns.map(({ state }) => state.toLowerCase())),
   };
 }
@@ -60,7 +74,10 @@ function indexByPhrase<T>(items: T[], namesOf: (item: T) => string[]) {
 
   function close(words: string[], unfinished: boolean): T[] {
     const phrase = normalise(words).join(" ");
-    const started = unfinished && phrase.length > 1 ? [...index.atPrefix(phrase).values()] : [];
+    const started =
+      unfinished && phrase.length > 1
+        ? beginnings(phrase).flatMap((start) => [...index.atPrefix(start).values()])
+        : [];
     if (started.length > 0 || phrase.length <= 5 || /\d/.test(phrase))
       return [...new Set(started.flat())];
     return [...index.fuzzyGet(phrase, 1).values()].flatMap(([found]) => found);

@@ -1,6 +1,6 @@
 import { fold } from "@ondeixo/rules";
 import SearchableMap from "minisearch/SearchableMap";
-import { isCode, isNumber, normalise, type Name } from "./words";
+import { beginnings, isCode, isNumber, normalise, type Name } from "./words";
 
 export type NameMatch<T> = { item: T; score: number };
 
@@ -28,7 +28,9 @@ export function indexByName<T>(entries: { name: Name; item: T }[]): NameFinder<T
         readings.set(known, 1 - 0.2 * slips);
       for (const swapped of swapsOf(word)) readings.set(swapped, 0.8);
     }
-    if (unfinished) for (const known of byWord.atPrefix(word).keys()) readings.set(known, 0.9);
+    for (const start of unfinished ? beginnings(word) : []) {
+      for (const known of byWord.atPrefix(start).keys()) readings.set(known, 0.9);
+    }
     return readings.set(word, 1);
   }
 
@@ -106,7 +108,8 @@ function scoreWords(
     !(unfinished && next === matched)
   )
     return 0;
-  return sureness / matched - (missing > 0 ? 0.15 + 0.05 * missing : 0);
+  const isStart = unfinished && next === matched;
+  return sureness / matched - 0.04 * missing - (missing > 0 && !isStart ? 0.16 : 0);
 }
 
 function isShortFor(word: string, known: string): boolean {
@@ -125,7 +128,8 @@ function difference(typed: Name, known: Name): number {
   const titled = [typed, known].filter(({ titles }) => titles.length > 0).length;
   const titles = shared ? 0 : ([0, 0.06, 0.2][titled] ?? 0);
   if (!typed.type || typed.type === known.type) return titles;
-  return titles + (typeFamily(typed) === typeFamily(known) ? 0.04 : 0.2);
+  if (typed.type === "Praça") return Infinity;
+  return titles + (typeFamily(typed) === typeFamily(known) ? 0.07 : 0.2);
 }
 
 /** Sources disagree on which named roads are avenues. But "Rua A" and "Avenida A" are two places. */

@@ -6,7 +6,13 @@ import type { Localities } from "./localities";
 import { ESTATE, LINK, isNumber, splitWords } from "./words";
 
 /** One way to divide a query into street, number and locality. */
-export type Reading = { street: string[]; number?: number; unfinished: boolean } & Locality;
+export type Reading = {
+  street: string[];
+  number?: number;
+  unfinished: boolean;
+  /** No comma or number marks where the street ends. */
+  runsOn: boolean;
+} & Locality;
 type Locality = { bairros: Bairro[]; towns: Town[] };
 
 /** Not `certain` when the joining word, such as "e", could be part of one name. */
@@ -26,6 +32,7 @@ const LONGEST_LOCALITY = 5;
 const CEP = /(?:\bcep\W*)?\b(\d{2})\.?(\d{3})[- ]?(\d{3})\b/;
 const FLAT =
   /\b(apto?|ap|apartamento|bloco|bl|sala|sl|loja|lj|casa|lote|lt|quadra|qd|torre|box|km)\b\.? ?(\d+ ?[a-z]?|[a-z]\d*)\b/g;
+const LANDMARK = /(?<=\S\W+)\b(prox(imo)?|perto|em frente|ao lado|vizinho|por tras)\b[^,]*/g;
 const NO_NUMBER =
   /\bs\/n[ºo°]?|\b(sn|sem numero)\b|\d+[ºo°]? andar|(?<=\d\W*)\b(altos|fundos|terreo)\b/g;
 const NUMBER_SIGN = /(\bnumero|\bnum\b|\bn\.?[º°]|(?<!^\w+\.? )\bno?\b)\.?\s*(?=\d)/g;
@@ -38,6 +45,7 @@ export function readQuery(text: string, localities: Localities): Query {
   const allParts = plain
     .replace(ESTATE_BEFORE_NUMBER, "")
     .replace(CEP, ",")
+    .replace(LANDMARK, ",")
     .replace(FLAT, ",")
     .replace(NO_NUMBER, ",")
     .replace(NUMBER_SIGN, ",")
@@ -45,13 +53,20 @@ export function readQuery(text: string, localities: Localities): Query {
     .replace(/&/g, " e ")
     .split(/[,;()·]|\s[-–—/]\s/)
     .map(splitWords);
-  // A pasted address may start with the name of a shop or building.
-  const parts = allParts.slice(Math.max(0, allParts.findIndex(startsStreet)));
+  // A pasted address may start with its bairro, or with the name of a shop or building.
+  const [first = [], ...rest] = allParts;
+  const bairroFirst =
+    rest[0]?.some((word) => !isNumber(word) && word !== "fortaleza") &&
+    localities.bairros.exact(first).length > 0 &&
+    rest.flat().some(isNumber);
+  const parts = bairroFirst
+    ? [...rest, first]
+    : allParts.slice(Math.max(0, allParts.findIndex(startsStreet)));
   const unfinished = parts.at(-1)?.length !== 0;
   const breaks = new Set(parts.map((_, index) => parts.slice(0, index + 1).flat().length));
 
   const all = parts.flat().slice(0, MOST_WORDS);
-  const words = withoutFortaleza(all);
+  const words = /^(r|rua|av|avenida)( d[aeo]?)?$/.test(all.join(" ")) ? [] : withoutFortaleza(all);
   const inFortaleza = words.length < all.length;
   const typing = unfinished && !inFortaleza;
 
@@ -66,14 +81,11 @@ export function readQuery(text: string, localities: Localities): Query {
       typing,
       localities,
     );
-    const endsHere =
-      end === words.length ||
-      breaks.has(end) ||
-      number !== undefined ||
-      (start === 0 && !LINK.test(next));
+    const runsOn = end < words.length && !breaks.has(end) && number === undefined;
+    const endsHere = !runsOn || (start === 0 && !LINK.test(next));
     if (inFortaleza) locality.towns = [];
     return endsHere
-      ? [{ street, number, unfinished: typing && end === words.length, ...locality }]
+      ? [{ street, number, runsOn, unfinished: typing && end === words.length, ...locality }]
       : [];
   });
   const streetEnd = parts.find((part) => part.length > 0)?.length ?? 0;

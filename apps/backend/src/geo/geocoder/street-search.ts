@@ -2,14 +2,14 @@ import type { Place } from "@ondeixo/contract";
 import { isFortaleza, type Bairro, type Position } from "@ondeixo/rules";
 import { sumBy } from "es-toolkit";
 import type { Bairros } from "../bairros";
-import { closestTo, flatMeters, indexByBox, metersToClosest, toPosition } from "../geometry";
+import { indexByBox, metersToClosest, toPosition } from "../geometry";
 import type { Street } from "../map-index";
 import type { MunicipalityFinder } from "../municipality";
 import { cornersOf, landmarksOf, stepsOf } from "../street-shape";
 import { placeNumber } from "./house-number";
-import { indexByName, type NameMatch } from "./name-index";
 import type { Corner, Reading } from "./read-query";
-import { isCode, readName, toName } from "./words";
+import { indexStreets, type StreetMatch } from "./street-index";
+import { isCode, toName } from "./words";
 
 /** A possible answer. About 1 is an exact name with nothing else for or against it. */
 export type Candidate = {
@@ -30,19 +30,12 @@ export function createStreetSearch(
   bairros: Bairros,
   municipalityAt: MunicipalityFinder,
 ) {
-  const findByName = indexByName(
-    streets.flatMap((item) => item.names.map((name) => ({ name: readName(name), item }))),
-  );
-  const streetsAround = indexByBox(streets, cornersOf);
+  const findByName = indexStreets(streets);
   // Of two streets with one name, the longer and more lived-on is likelier.
   const size = ({ lines, doors }: Street) =>
     Math.log10(1 + doors.length + sumBy(lines, (line) => line.length)) / 30;
 
-  function likeliest(
-    words: string[],
-    unfinished: boolean,
-    near: Position[] = [],
-  ): NameMatch<Street>[] {
+  function likeliest(words: string[], unfinished: boolean, near: Position[] = []): StreetMatch[] {
     const matches = findByName(toName(words), unfinished);
     if (matches.length <= STREETS_TRIED) return matches;
     const remoteness = (street: Street) =>
@@ -52,8 +45,7 @@ export function createStreetSearch(
             2,
             ...landmarksOf(street).map((spot) => metersToClosest(spot, near) / NEXT_DOOR_METERS),
           );
-    const rank = ({ item, score }: NameMatch<Street>) =>
-      score + size(item) - 0.25 * remoteness(item);
+    const rank = ({ item, score }: StreetMatch) => score + size(item) - 0.25 * remoteness(item);
     return matches
       .map((match) => ({ match, rank: rank(match) }))
       .sort((a, b) => b.rank - a.rank)
@@ -68,6 +60,8 @@ export function createStreetSearch(
     nameScore: number,
     fit: number,
   ): number {
+    // "Av. Dom Manuel" is one name, not part of a name and the start of "Manoel Sátiro".
+    if (reading.runsOn && nameScore < 0.78) return -Infinity;
     const municipality = municipalityAt(position);
     if (reading.towns.length > 0)
       return reading.towns.some(({ city }) => city === municipality?.city) ? 0.6 : -Infinity;
@@ -91,9 +85,9 @@ export function createStreetSearch(
       reading.bairros.length === 0 || bairros.touches(reading.bairros, step);
 
     return likeliest(street, unfinished, [...reading.bairros, ...reading.towns]).map(
-      ({ item, score }) => {
+      ({ item, name, score }) => {
         const { position, precision, fit } = placeNumber(item, number, isWanted);
-        const address = number === undefined ? item.names[0] : `${item.names[0]}, ${number}`;
+        const address = number === undefined ? name : `${name}, ${number}`;
         return {
           position,
           precision,
@@ -111,7 +105,7 @@ export function createStreetSearch(
     const othersAround = indexByBox(others, ({ item }) => cornersOf(item));
 
     return likeliest(first, false).flatMap(({ item, score }) => {
-      const meetings = new Map<NameMatch<Street>, { position: Position; meters: number }>();
+      const meetings = new Map<StreetMatch, { position: Position; meters: number }>();
       for (const position of cornersOf(item).map(toPosition)) {
         for (const other of othersAround(position, CORNER_METERS)) {
           const meters = metersToClosest(position, stepsOf(other.item));
@@ -128,35 +122,5 @@ export function createStreetSearch(
     });
   }
 
-  return {
-    findAddresses,
-    findCorners,
-    addressAt: (position: Position) => addressAt(position, streetsAround(position, BESIDE_METERS)),
-  };
-}
-
-const BESIDE_METERS = 80;
-const AT_DOOR_METERS = 15;
-
-/** The door at a position, or else the street beside it. */
-function addressAt(
-  position: Position,
-  streets: Street[],
-): Pick<Candidate, "address" | "precision"> | undefined {
-  const doors = streets.flatMap(({ names, doors }) =>
-    doors.map(([number, lat, lon]) => ({ lat, lon, address: `${names[0]}, ${number}` })),
-  );
-  const kerbs = streets.map((street) => ({
-    ...closestTo(position, stepsOf(street)),
-    address: street.names[0],
-  }));
-  const within = <T extends Position>(meters: number, spots: T[]) =>
-    spots.filter((spot) => flatMeters(position, spot) <= meters);
-
-  const [atDoor, beside] = [within(AT_DOOR_METERS, doors), within(BESIDE_METERS, kerbs)];
-  if (atDoor.length > 0)
-    return { address: closestTo(position, atDoor).address, precision: "address" };
-  return beside.length > 0
-    ? { address: closestTo(position, beside).address, precision: "street" }
-    : undefined;
+  return { findAddresses, findCorners };
 }

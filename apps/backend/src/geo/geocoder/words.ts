@@ -45,7 +45,8 @@ export function normalise(words: string[]): string[] {
   words.forEach((word, index) => {
     const value = NUMBER_WORDS.get(word) ?? 0;
     const isLink =
-      LINK.test(word) || (/^[ed]$/.test(word) && index > 0 && index < words.length - 1);
+      LINK.test(word) ||
+      (index > 0 && (word === "d" || (word === "e" && index < words.length - 1)));
     if (isLink && words.length > 1) return;
     // "Vinte e quatro" adds up.
     if (value && spelled > value && words[index - 1] === "e")
@@ -79,3 +80,7 @@ export function toName(words: string[]): Name {
 }
 
 export const readName = (text: string) => toName(splitWords(text));
+
+/** A final "m" is compared as "n", but in an unfinished word it may not be final. */
+export const beginnings = (word: string) =>
+  word.endsWith("n") ? [word, `${word.slice(0, -1)}m`] : [word];

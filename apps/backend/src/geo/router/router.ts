@@ -12,7 +12,7 @@ export type Router = (from: Position, destinations: Position[]) => Eta[];
 
 const OFF_ROAD_SPEED = 15;
 
-export function createRouter(roads: Road[]): Router {
+export function createRoadRouter(roads: Road[]): Router {
   const graph = createGraph(roads);
   const snap = createSnapper(roads);
 

@@ -95,11 +95,8 @@ function InviteSheet({ onClose }: { onClose: () => void }) {
   const { form, error } = useSchemaForm({
     schema: inviteInputSchema,
     initial: { email: "" },
-    // Another address is another invite, so it gets a key of its own.
     save: (api, invite, key) =>
-      api
-        .post("/company/invites", inviteSchema, invite, `${key} ${invite.email}`.slice(0, 200))
-        .then(onClose),
+      api.post("/company/invites", inviteSchema, invite, key).then(onClose),
     done: t("company.invited"),
   });
   return (
