@@ -1,4 +1,5 @@
 import { UsageError } from "@ondeixo/backend/program";
+import { retry } from "es-toolkit";
 import { once } from "node:events";
 import { createServer } from "node:net";
 
@@ -15,4 +16,8 @@ export async function freePort(setting: string, usual: number): Promise<number> 
     await once(probe.close(), "close");
   }
   return port;
+}
+
+export async function untilAnswering(port: number): Promise<void> {
+  await retry(() => fetch(`http://localhost:${port}/status`), { retries: 300, delay: 200 });
 }

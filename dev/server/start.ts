@@ -7,7 +7,7 @@ import { networkInterfaces } from "node:os";
 import { createDevApi } from "./api";
 import { openDevDatabase } from "./database";
 import { spawnExpo } from "./expo";
-import { freePort } from "./ports";
+import { freePort, untilAnswering } from "./ports";
 import { createDevServices } from "./services";
 import { ROLES, TEST_PASSWORD, emailOf } from "./test-logins";
 
@@ -41,27 +41,32 @@ await runProgram(async () => {
   // Metro warns at length about three images in Leaflet's style sheet that the map does not use.
   bundler.stderr?.on(
     "data",
-    (text: Buffer) => text.includes("leaflet.css") || process.stderr.write(text),
+    (text: Buffer) =>
+      /leaflet\.css|Skipping web setup/.test(`${text}`) || process.stderr.write(text),
   );
 
-  console.log(`
+  const exited = once(bundler, "exit");
+  onShutdown(async () => void bundler.kill());
+
+  const summary = `
 Ondeixo is running. Ctrl-C stops it.
 
   App        ${forPhone ? "open the development build on a phone on this network" : `http://localhost:${ports.app}`}
   API        ${apiUrl}/docs
-  Map data   ${services.atlas.level}
+  Map data   ${services.atlas.level} (see docs/map-data.md)
   Database   ${printableUrl}
   Inbox      ${apiUrl}/inbox
   Logins     ${ROLES.map(emailOf).join(", ")}
   Password   ${TEST_PASSWORD}
-`);
+`;
+  console.log("Starting the app's bundler…");
+  void untilAnswering(ports.app).then(() => console.log(summary));
 
-  onShutdown(async () => void bundler.kill());
-  const [code] = await once(bundler, "exit");
+  const [code] = await exited;
   await Promise.all([api.close(), scheduler.stop()]);
   await mail.stop();
   await db.destroy();
-  process.exitCode = bundler.killed ? 0 : code;
+  process.exit(bundler.killed ? 0 : code);
 });
 
 function addressOnNetwork(): string {

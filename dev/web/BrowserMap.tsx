@@ -10,7 +10,7 @@ const PIN_HEIGHT = 32;
 
 /** Stands in for the Google map, which needs native code. It calls no tile server. */
 export function BrowserMap(props: MapViewProps & { basemapUrl?: string }) {
-  const { focus, inset = { top: 0, bottom: 0 }, pins, origin, still, basemapUrl } = props;
+  const { focus, inset = { top: 0, bottom: 0, right: 0 }, pins, origin, still, basemapUrl } = props;
   const theme = useAppTheme();
   const [map, setMap] = useState<L.Map>();
 
@@ -39,7 +39,7 @@ export function BrowserMap(props: MapViewProps & { basemapUrl?: string }) {
   const show = useEffectEvent(({ south, west, north, east }: Bounds) =>
     map?.fitBounds(L.latLngBounds([south, west], [north, east]), {
       paddingTopLeft: [0, inset.top + PIN_HEIGHT],
-      paddingBottomRight: [0, inset.bottom],
+      paddingBottomRight: [inset.right, inset.bottom],
       animate: false,
     }),
   );

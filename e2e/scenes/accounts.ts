@@ -33,6 +33,15 @@ export const accountScenes: Scene[] = [
       await field(page, contribute.phone).fill("12345");
     },
   },
+  {
+    name: "form-errors",
+    path: "/points/new",
+    as: "contributor",
+    steps: (page, { form, contribute }) =>
+      field(page, contribute.note)
+        .fill("Só de manhã")
+        .then(() => button(page, form.save).click()),
+  },
   { name: "form-offline", path: "/points/new", steps: (page) => page.context().setOffline(true) },
   {
     name: "report",

@@ -62,5 +62,15 @@ export const finderScenes: Scene[] = [
   },
   { name: "point-gone", path: "/points/gone" },
   { name: "more", path: "/more" },
+  {
+    name: "map-typed-origin",
+    path: "/categories/medicines",
+    async steps(page, { origin }) {
+      await button(page, origin.change).click();
+      await page.getByRole("searchbox").fill("Messejana");
+      await page.getByTestId("places").getByRole("button").first().click();
+    },
+  },
+  { name: "privacy", path: "/privacy" },
   { name: "credits", path: "/credits" },
 ];

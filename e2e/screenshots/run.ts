@@ -21,6 +21,10 @@ const IN_README: Record<string, string> = {
   map: "pt-light",
   list: "pt-dark",
   point: "pt-light",
+  article: "pt-light",
+  "search-emergency": "pt-light",
+  company: "en-dark",
+  collector: "en-light",
 };
 
 // A browser has no system text size, so each text is doubled in place.

@@ -97,6 +97,9 @@ test("acceptance check 12: changing an approved point's address returns it to pe
   const { id } = await addPoint({ owner_uid });
   const page = await site.open(`/points/${id}`, { signedIn: contributor });
   await button(page, "Edit").click();
+  await field(page, "Address").fill("Outra Rua, 5");
+  await button(page, "Save").click();
+  await expectText(page, "move the pin, or confirm that it is right");
   await chooseAddress(page, "Avenida de Exemplo");
   await expectText(page, "takes the point off the map until it is approved again");
   await button(page, "Save").click();

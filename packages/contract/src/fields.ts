@@ -13,6 +13,7 @@ export const FIELD_PROBLEMS = {
   choice_required: "must be one of the listed values",
   phone_invalid: "must have 10 or 11 digits, with the area code",
   position_required: "must be a position on the map",
+  pin_in_doubt: "has changed since its pin was placed",
   categories_required: "must name at least one category",
   category_unknown: "names a category that does not exist",
   category_outside: "may only be lamps outside Fortaleza",

@@ -29,7 +29,8 @@ export function hoursToSchedules(hours: HoursEntry[]): Schedule[] {
   return [...schedules.values()];
 }
 
-function joinAtMidnight(hours: HoursEntry[]): HoursEntry[] {
+/** Makes one entry again of a shift that is stored as an evening and a morning. */
+export function joinAtMidnight(hours: HoursEntry[]): HoursEntry[] {
   const runsInto = (evening: HoursEntry, morning: HoursEntry) =>
     evening.closes === "24:00" &&
     morning.opens === "00:00" &&

@@ -71,7 +71,9 @@ function wordReport({ company, manager, period, collectors }: Report) {
 
 function wordDuration(milliseconds: number): string {
   const minutes = Math.round(milliseconds / MINUTE_MS);
-  return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
+  if (minutes < 60) return `${minutes} min`;
+  const hours = `${Math.floor(minutes / 60)} h`;
+  return minutes % 60 ? `${hours} ${minutes % 60} min` : hours;
 }
 
 function asText({

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { RevealContext, useReveal } from "../contexts/reveal-context";
 import { usePullToRefresh } from "../hooks/use-pull-to-refresh";
 import { goBack } from "../lib/links";
 import { useAppTheme } from "../lib/theme";
@@ -57,6 +58,7 @@ export function Screen({
   children,
   ...frame
 }: FrameProps & { onRefresh?: () => Promise<unknown> }) {
+  const { scrollerRef, contentRef, reveal } = useReveal();
   const refreshControl = usePullToRefresh(onRefresh);
   return (
     <ScreenFrame {...frame}>
@@ -64,9 +66,11 @@ export function Screen({
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
-        contentContainerStyle={styles.content}
+        ref={scrollerRef}
       >
-        {children}
+        <View ref={contentRef} collapsable={false} style={styles.content}>
+          <RevealContext value={reveal}>{children}</RevealContext>
+        </View>
       </ScrollView>
     </ScreenFrame>
   );

@@ -6,8 +6,14 @@ import { Icon } from "./Icon";
 import { layout } from "./layout";
 import { Text } from "./Text";
 
+const BELOW_HEADER = 64;
+
 export function Toasts() {
-  return <FlashMessage position="top" MessageComponent={Toast} />;
+  return (
+    <View style={styles.layer}>
+      <FlashMessage position="top" MessageComponent={Toast} />
+    </View>
+  );
 }
 
 function Toast({ message: { message, type } }: MessageComponentProps) {
@@ -19,7 +25,7 @@ function Toast({ message: { message, type } }: MessageComponentProps) {
       role="alert"
       style={[
         styles.toast,
-        { marginTop: top + 8, backgroundColor: tones[failed ? "danger" : "brand"].ink },
+        { marginTop: top + BELOW_HEADER, backgroundColor: tones[failed ? "danger" : "brand"].ink },
       ]}
     >
       <Icon name={failed ? "circle-alert" : "circle-check"} color={colors.onPrimary} />
@@ -31,5 +37,6 @@ function Toast({ message: { message, type } }: MessageComponentProps) {
 }
 
 const styles = StyleSheet.create({
+  layer: { position: "absolute", inset: 0, pointerEvents: "none" },
   toast: { flexDirection: "row", gap: 8, marginHorizontal: 16, padding: 16, borderRadius: RADIUS },
 });

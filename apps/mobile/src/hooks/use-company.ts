@@ -7,6 +7,7 @@ import {
   type Collector,
   type CollectorStatus,
 } from "@ondeixo/contract";
+import { MINUTE_MS } from "@ondeixo/rules";
 import { useServices } from "../contexts/services-context";
 import { useChange } from "./use-change";
 import { usePrivateKey, usePrivatePages, usePrivateQuery } from "./use-private-query";
@@ -20,7 +21,8 @@ const pathOf = (id: string) => `/collectors/${encodeURIComponent(id)}`;
 export const useCompany = () => usePrivateQuery("/company", companySchema);
 export const useMembers = () => usePrivateQuery("/company/members", membersSchema);
 export const useInvites = () => usePrivateQuery("/company/invites", invitesSchema);
-export const useCollectors = () => usePrivateQuery("/company/collectors", collectorsSchema);
+export const useCollectors = () =>
+  usePrivateQuery("/company/collectors", collectorsSchema, { refetchInterval: MINUTE_MS });
 export const useHistory = (id: string) =>
   usePrivatePages(`${pathOf(id)}/events`, statusEventSchema);
 
@@ -29,11 +31,9 @@ export function useCollector(id: string) {
   const listed = useServices().queryClient.getQueryData<Collector[]>(
     usePrivateKey("/company/collectors"),
   );
-  return usePrivateQuery(
-    pathOf(id),
-    collectorSchema,
-    listed?.find((collector) => collector.id === id),
-  );
+  return usePrivateQuery(pathOf(id), collectorSchema, {
+    initialData: listed?.find((collector) => collector.id === id),
+  });
 }
 
 /** A tapped status shows while it is being saved, and gives way to the saved one if that fails. */

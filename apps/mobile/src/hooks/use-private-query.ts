@@ -19,12 +19,16 @@ function usePrivateOptions(path: string) {
   return { queryKey: usePrivateKey(path), enabled: useIsFocused() && signedIn };
 }
 
-export function usePrivateQuery<T>(path: string, schema: z.ZodType<T>, initialData?: T) {
+export function usePrivateQuery<T>(
+  path: string,
+  schema: z.ZodType<T>,
+  options?: { initialData?: T; refetchInterval?: number },
+) {
   const { api } = useServices();
   return useQuery({
     ...usePrivateOptions(path),
     queryFn: () => api.get(path, schema),
-    initialData,
+    ...options,
   });
 }
 

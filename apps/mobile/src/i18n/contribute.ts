@@ -23,6 +23,7 @@ export const pt = {
     approved: "Aprovado",
     rejected: "Recusado",
   },
+  view: "Ver o ponto",
 };
 
 export const en: typeof pt = {
@@ -50,4 +51,5 @@ export const en: typeof pt = {
     approved: "Approved",
     rejected: "Rejected",
   },
+  view: "See the point",
 };

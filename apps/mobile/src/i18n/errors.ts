@@ -42,6 +42,7 @@ export const pt = {
     time_invalid: "Use horas como 08:30.",
     closes_before_opens: "O ponto precisa fechar depois de abrir.",
     hours_overlap: "Há horários sobrepostos no mesmo dia.",
+    pin_in_doubt: "Escolha uma sugestão, mova o marcador ou confirme que ele está certo.",
   },
   notSaved: "Não foi salvo.",
 };
@@ -89,6 +90,7 @@ export const en: typeof pt = {
     time_invalid: "Use times such as 08:30.",
     closes_before_opens: "It must close later than it opens.",
     hours_overlap: "Some hours overlap on the same day.",
+    pin_in_doubt: "Choose a suggestion, move the pin, or confirm that it is right.",
   },
   notSaved: "Not saved.",
 };

@@ -24,6 +24,8 @@ export const pt = {
   discardTitle: "Descartar as alterações?",
   keepEditing: "Continuar editando",
   discard: "Descartar",
+  pinInDoubt: "O endereço mudou, mas o marcador não.",
+  confirmPin: "O marcador está certo",
 };
 
 export const en: typeof pt = {
@@ -52,4 +54,6 @@ export const en: typeof pt = {
   discardTitle: "Discard your changes?",
   keepEditing: "Keep editing",
   discard: "Discard",
+  pinInDoubt: "The address has changed, but the pin has not.",
+  confirmPin: "The pin is right",
 };

@@ -29,7 +29,7 @@ export type MapViewProps = {
   /** The map moves to show these bounds whenever it is given a new object. */
   focus: Bounds;
   /** How much of the map lies under floating controls. */
-  inset?: { top: number; bottom: number };
+  inset?: { top: number; bottom: number; right: number };
   pins: MapPin[];
   origin?: Position;
   /** A picture of a map, which takes no gestures. */

@@ -13,7 +13,7 @@ import {
   type Schedule,
 } from "@ondeixo/rules";
 import { z } from "zod";
-import type { Site } from "./site";
+import { withConfirmedPin, type Site } from "./site";
 import { completeShift } from "./time-text";
 
 export type PointValues = {
@@ -51,7 +51,7 @@ export function toPointValues({
 }: OwnPoint): PointValues {
   return {
     name,
-    site: { address, neighbourhood, lat, lon, municipality: { city, state } },
+    site: { address, pinnedFor: address, neighbourhood, lat, lon, municipality: { city, state } },
     category_ids,
     hours: hoursToSchedules(hours),
     phone: phone ? formatPhone(phone) : "",
@@ -62,9 +62,9 @@ export function toPointValues({
 const fieldsSchema = pointInputSchema
   .pick({ name: true, category_ids: true, phone: true, note: true })
   .extend({
-    site: pointInputSchema
-      .pick({ address: true, neighbourhood: true, lat: true, lon: true })
-      .loose(),
+    site: withConfirmedPin(
+      pointInputSchema.pick({ address: true, neighbourhood: true, lat: true, lon: true }).loose(),
+    ),
     hours: z
       .custom<Schedule[]>()
       .refine(

@@ -1,6 +1,7 @@
 import type { Eta, Point } from "@ondeixo/contract";
 import {
   DAY_MS,
+  HOUR_MS,
   MINUTE_MS,
   fold,
   fortalezaDate,
@@ -41,10 +42,12 @@ export function wordTrip(t: TFunction, straightMeters: number, trip: Eta | undef
 export function wordAge(t: TFunction, instant: string, now: Date): string {
   const age = now.getTime() - Date.parse(instant);
   if (age < MINUTE_MS) return t("units.justNow");
-  const time =
-    age < DAY_MS
-      ? wordDuration(t, age / 1000)
-      : t("units.days", { count: Math.floor(age / DAY_MS) });
+  const whole = (unit: number) => Math.floor(age / unit);
+  const withinADay =
+    age < HOUR_MS
+      ? t("units.minutes", { minutes: whole(MINUTE_MS) })
+      : t("units.hours", { hours: whole(HOUR_MS) });
+  const time = age < DAY_MS ? withinADay : t("units.days", { count: whole(DAY_MS) });
   return t("units.ago", { time });
 }
 

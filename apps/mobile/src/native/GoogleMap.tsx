@@ -36,7 +36,7 @@ export function GoogleMap({
       style={StyleSheet.absoluteFill}
       customMapStyle={mapStyle(theme)}
       initialRegion={toRegion(focus)}
-      mapPadding={ready && inset ? { ...inset, left: 0, right: 0 } : undefined}
+      mapPadding={ready && inset ? { ...inset, left: 0 } : undefined}
       scrollEnabled={!still}
       zoomEnabled={!still}
       rotateEnabled={false}

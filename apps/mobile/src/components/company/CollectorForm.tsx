@@ -2,17 +2,21 @@ import { collectorInputSchema, collectorSchema, type Collector } from "@ondeixo/
 import { useTranslation } from "react-i18next";
 import { useSchemaForm } from "../../hooks/use-schema-form";
 import { goBack } from "../../lib/links";
-import type { Site } from "../../lib/site";
+import { withConfirmedPin, type Site } from "../../lib/site";
 
 const schema = collectorInputSchema
   .pick({ label: true, category_ids: true })
-  .extend({ site: collectorInputSchema.pick({ address: true, lat: true, lon: true }) })
-  .transform(({ site, ...rest }) => ({ ...rest, ...site }));
+  .extend({
+    site: withConfirmedPin(
+      collectorInputSchema.pick({ address: true, lat: true, lon: true }).loose(),
+    ),
+  })
+  .transform(({ site: { address, lat, lon }, ...rest }) => ({ ...rest, address, lat, lon }));
 
 export function CollectorForm({ collector }: { collector?: Collector }) {
   const { t } = useTranslation();
   const { label = "", category_ids = [], address, lat, lon } = collector ?? {};
-  const site: Site = { address: address ?? "", lat, lon };
+  const site: Site = { address: address ?? "", pinnedFor: address ?? "", lat, lon };
   const { form, error } = useSchemaForm({
     schema,
     initial: { label, category_ids, site },

@@ -2,23 +2,21 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useOnline } from "../../hooks/use-online";
 import { dotted } from "../../lib/wording";
-import { Button, type ButtonProps } from "../Button";
+import { Button, IconButton, type ButtonProps } from "../Button";
 
-export function AddPointButton({
-  categoryId,
-  short,
-  ...look
-}: Partial<ButtonProps> & { categoryId?: string; short?: boolean }) {
+type AddPointButtonProps = Pick<ButtonProps, "mode"> & { categoryId?: string; round?: boolean };
+
+export function AddPointButton({ categoryId, round, mode }: AddPointButtonProps) {
   const { t } = useTranslation();
-  const online = useOnline();
-  const label = dotted(t(short ? "common.add" : "contribute.add"), !online && t("common.offline"));
-  return (
-    <Button
-      icon="plus"
-      label={label}
-      disabled={!online}
-      onPress={() => router.navigate(`/points/new${categoryId ? `?category=${categoryId}` : ""}`)}
-      {...look}
-    />
+  if (!useOnline())
+    return <Button disabled icon="plus" label={dotted(t("common.add"), t("common.offline"))} />;
+
+  const label = t("contribute.add");
+  const onPress = () =>
+    router.navigate(`/points/new${categoryId ? `?category=${categoryId}` : ""}`);
+  return round ? (
+    <IconButton raised icon="plus" tone="brand" label={label} onPress={onPress} />
+  ) : (
+    <Button mode={mode} icon="plus" label={label} onPress={onPress} />
   );
 }

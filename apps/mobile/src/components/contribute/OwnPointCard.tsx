@@ -1,7 +1,9 @@
 import type { OwnPoint } from "@ondeixo/contract";
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { wordAddress } from "../../lib/wording";
+import { Button } from "../Button";
 import { Card } from "../Card";
 import { Badge } from "../Chip";
 import { layout } from "../layout";
@@ -24,6 +26,14 @@ export function OwnPointCard({ point }: { point: OwnPoint }) {
       {point.status === "pending" && <Text tone="warning">{t("contribute.waiting")}</Text>}
       {point.reject_reason && (
         <Text tone="danger">{t("contribute.reason", { reason: point.reject_reason })}</Text>
+      )}
+      {point.status === "approved" && (
+        <Button
+          mode="plain"
+          icon="eye"
+          label={t("contribute.view")}
+          onPress={() => router.navigate(`/points/${point.id}`)}
+        />
       )}
       <PointEditButtons point={point} />
     </Card>

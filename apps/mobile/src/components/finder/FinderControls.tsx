@@ -8,6 +8,7 @@ import { useCategoryText } from "../../hooks/use-language";
 import { iconOf } from "../../lib/icons";
 import { goBack } from "../../lib/links";
 import type { FinderView } from "../../lib/preferences";
+import { dotted } from "../../lib/wording";
 import { IconButton } from "../Button";
 import { Card } from "../Card";
 import { Chip } from "../Chip";
@@ -29,8 +30,10 @@ const VIEWS = ["map", "list"] as const;
 export function FinderControls({ finder, view, onViewChange }: FinderControlsProps) {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
-  const { category, openOnly, setOpenOnly } = finder;
+  const { category, place, openOnly, setOpenOnly } = finder;
   const { name } = useCategoryText()(category);
+  const near =
+    place && t("origin.near", { place: place.address ?? place.neighbourhood ?? place.city });
   const { width, fontScale } = useWindowDimensions();
   const roomy = width / fontScale >= ICON_FROM_WIDTH;
   const [choosing, setChoosing] = useState(false);
@@ -40,14 +43,19 @@ export function FinderControls({ finder, view, onViewChange }: FinderControlsPro
       <View style={layout.row}>
         <IconButton raised icon="arrow-left" label={t("common.back")} onPress={goBack} />
         <Card
-          aria-label={t("finder.changeCategory", { name })}
+          aria-label={t("finder.changeCategory", { name: dotted(name, near) })}
           onPress={() => setChoosing(true)}
           style={styles.category}
         >
           {roomy && <Icon name={iconOf(category)} tone={category.group} size={22} />}
-          <Text variant="labelLarge" style={layout.fill}>
-            {name}
-          </Text>
+          <View style={layout.fill}>
+            <Text variant="labelLarge">{name}</Text>
+            {near && (
+              <Text variant="bodySmall" tone="brand" numberOfLines={1}>
+                {near}
+              </Text>
+            )}
+          </View>
           <Icon name="chevron-down" />
         </Card>
         <IconButton

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { Finder } from "../../hooks/use-finder";
 import { useMapFocus } from "../../hooks/use-map-focus";
 import { firstView, suggest, type Listing } from "../../lib/listings";
-import { useAppTheme } from "../../lib/theme";
+import { TOUCH_TARGET, useAppTheme } from "../../lib/theme";
 import { showFailure } from "../../lib/toast";
 import { IconButton } from "../Button";
 import { AddPointButton } from "../contribute/AddPointButton";
@@ -29,7 +29,7 @@ export function FinderMap({ finder }: { finder: Finder }) {
   // The screen is built ahead of the first tap, but a map is too costly to start on a guess.
   const [seen, setSeen] = useState(finder.focused);
   if (finder.focused && !seen) setSeen(true);
-  const inset = useMemo(() => ({ top, bottom }), [top, bottom]);
+  const inset = useMemo(() => ({ top, bottom, right: TOUCH_TARGET }), [top, bottom]);
   const { focus, setFocus, noteTouch, refit } = useMapFocus(points, origin);
 
   function measureFoot({ nativeEvent: { layout: foot } }: LayoutChangeEvent) {
@@ -69,7 +69,7 @@ export function FinderMap({ finder }: { finder: Finder }) {
           label={t("finder.myLocation")}
           onPress={goToMe}
         />
-        <AddPointButton short mode="tinted" categoryId={category.id} style={styles.add} />
+        <AddPointButton round categoryId={category.id} />
       </View>
       <ScrollView
         style={[
@@ -108,14 +108,12 @@ function whySuggested(listing: Listing, { listings, origin }: Finder) {
 const styles = StyleSheet.create({
   clearing: {
     flex: 1,
-    flexDirection: "row",
     alignItems: "flex-end",
     justifyContent: "flex-end",
     gap: 8,
     paddingHorizontal: 8,
-    paddingBottom: 20,
+    paddingBottom: 8,
   },
-  add: { flexShrink: 1, minHeight: 48, paddingHorizontal: 12, borderRadius: 24 },
   foot: {
     flexGrow: 0,
     maxHeight: "55%",

@@ -8,7 +8,7 @@ import { SavedDataNotice } from "../OfflineNotice";
 
 export function FinderNotices({ finder }: { finder: Finder }) {
   const { t } = useTranslation();
-  const { query, place, outsideArea, locationOff, withoutHours, locate } = finder;
+  const { query, outsideArea, locationOff, withoutHours, locate } = finder;
 
   async function enableLocation() {
     if (!(await locate())) await openAppSettings();
@@ -17,13 +17,6 @@ export function FinderNotices({ finder }: { finder: Finder }) {
   return (
     <>
       <SavedDataNotice query={query} />
-      {place && (
-        <Notice
-          icon="map-pin-search"
-          tone="brand"
-          text={t("origin.near", { place: place.address ?? place.label })}
-        />
-      )}
       {outsideArea && <Notice icon="map-pin-off" text={t("finder.onlyFortaleza")} />}
       {locationOff && (
         <Notice icon="locate-off" tone="neutral" text={t("finder.locationOff")}>

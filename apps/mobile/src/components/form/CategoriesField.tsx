@@ -13,7 +13,7 @@ import { CategoryChoices } from "../category/CategoryChoices";
 import { Chip } from "../Chip";
 import { layout } from "../layout";
 import { Sheet } from "../Sheet";
-import { FieldFrame } from "./Input";
+import { FieldFrame } from "./FieldFrame";
 
 /** With a municipality, it offers only the categories that are allowed there. */
 export function CategoriesField({

@@ -1,7 +1,7 @@
 import { useField } from "../../contexts/form-context";
 import { RowsCard } from "../Card";
 import { RadioRow } from "../Row";
-import { FieldFrame } from "./Input";
+import { FieldFrame } from "./FieldFrame";
 
 type ChoiceFieldProps = {
   label: string;

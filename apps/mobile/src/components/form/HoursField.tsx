@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { useField } from "../../contexts/form-context";
 import { Chip } from "../Chip";
 import { layout } from "../layout";
-import { FieldFrame } from "./Input";
+import { FieldFrame } from "./FieldFrame";
 import { ScheduleCard } from "./ScheduleCard";
 
 const WORKING_WEEK: Schedule = {

@@ -4,29 +4,6 @@ import { TextInput, type TextInputProps } from "react-native-paper";
 import { useOnline } from "../../hooks/use-online";
 import { useAppTheme } from "../../lib/theme";
 import { layout } from "../layout";
-import { Text } from "../Text";
-
-type FieldFrameProps = { label: string; hint?: string; error?: string; children: ReactNode };
-
-export function FieldFrame({ label, hint, error, children }: FieldFrameProps) {
-  return (
-    <View style={styles.frame}>
-      <Text variant="labelLarge">{label}</Text>
-      {/* Above the field, where the keyboard cannot cover it. */}
-      {error && (
-        <Text role="alert" tone="danger" strong>
-          {error}
-        </Text>
-      )}
-      {children}
-      {hint && !error && (
-        <Text variant="bodySmall" tone="neutral">
-          {hint}
-        </Text>
-      )}
-    </View>
-  );
-}
 
 export type InputProps = Omit<TextInputProps, "label" | "error"> & {
   label: string;
@@ -59,7 +36,6 @@ export function Input({ label, invalid, accessory, ...props }: InputProps) {
 }
 
 const styles = StyleSheet.create({
-  frame: { gap: 6 },
   input: { flex: 1, minWidth: 0 },
   tall: { minHeight: 96 },
 });

@@ -2,7 +2,7 @@ import { WEEK_FROM_MONDAY, type Schedule, type Shift } from "@ondeixo/rules";
 import { xor } from "es-toolkit/array";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { completeTime, maskTime } from "../../lib/time-text";
+import { completeShift, completeTime, maskTime } from "../../lib/time-text";
 import { wordWeekday } from "../../lib/wording";
 import { Button, IconButton } from "../Button";
 import { Card } from "../Card";
@@ -82,7 +82,8 @@ function ShiftRow({
   onLeave: () => void;
 }) {
   const { t } = useTranslation();
-  const endsNextDay = `${shift.opens}${shift.closes}`.length === 10 && shift.closes < shift.opens;
+  const { opens, closes } = completeShift(shift);
+  const endsNextDay = closes !== "" && closes < opens;
 
   function finish(edge: keyof Shift) {
     onChange({ ...shift, [edge]: completeTime(shift[edge]) });

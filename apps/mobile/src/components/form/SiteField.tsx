@@ -5,12 +5,14 @@ import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
 import { useField } from "../../contexts/form-context";
 import { useServices } from "../../contexts/services-context";
-import { siteFromSuggestion, type Site } from "../../lib/site";
+import { isPinInDoubt, siteFromSuggestion, type Site } from "../../lib/site";
+import { Button } from "../Button";
 import { layout } from "../layout";
 import { PinPicker } from "../map/PinPicker";
 import { Notice } from "../Notice";
 import { PlaceSuggestions, SHORTEST_PLACE_QUERY } from "../place/PlaceSuggestions";
-import { FieldFrame, Input } from "./Input";
+import { FieldFrame } from "./FieldFrame";
+import { Input } from "./Input";
 
 const EXACT: Place["precision"][] = ["address", "corner", "interpolated"];
 
@@ -36,8 +38,13 @@ export function SiteField({ label }: { label: string }) {
     setSuggesting(false);
   }
 
+  function confirmPin() {
+    change({ ...site, pinnedFor: site.address });
+    setSuggesting(false);
+  }
+
   async function movePin(position: Position) {
-    change(({ address }) => ({ address, ...position }));
+    change(({ address }) => ({ address, pinnedFor: address, ...position }));
     setChosen(undefined);
     setSuggesting(false);
     // Without a name the pin still stands, and the server checks it on saving.
@@ -48,7 +55,7 @@ export function SiteField({ label }: { label: string }) {
     change((current) => {
       if (current.lat !== position.lat || current.lon !== position.lon) return current;
       const isTyped = current.address !== "" && current.address !== addressOfPin;
-      return { ...siteFromSuggestion("", place), ...(isTyped && { address: current.address }) };
+      return siteFromSuggestion("", isTyped ? { ...place, address: current.address } : place);
     });
   }
 
@@ -73,6 +80,11 @@ export function SiteField({ label }: { label: string }) {
       )}
       {chosen && !EXACT.includes(chosen.precision) && (
         <Notice icon="map-pin" text={t("form.pinIsRough")} />
+      )}
+      {isPinInDoubt(site) && (
+        <Notice icon="map-pin" text={t("form.pinInDoubt")}>
+          <Button mode="plain" label={t("form.confirmPin")} onPress={confirmPin} />
+        </Notice>
       )}
       <PinPicker
         pin={lat === undefined || lon === undefined ? undefined : { lat, lon }}

@@ -2,7 +2,8 @@ import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useField } from "../../contexts/form-context";
 import { IconButton } from "../Button";
-import { FieldFrame, Input, type InputProps } from "./Input";
+import { FieldFrame } from "./FieldFrame";
+import { Input, type InputProps } from "./Input";
 
 const TYPING_PAUSE_MS = 600;
 

@@ -4,7 +4,7 @@ import { useField } from "../../contexts/form-context";
 import { CATEGORY_ICONS, iconOf } from "../../lib/icons";
 import { useAppTheme } from "../../lib/theme";
 import { IconButton } from "../Button";
-import { FieldFrame } from "../form/Input";
+import { FieldFrame } from "../form/FieldFrame";
 import { layout } from "../layout";
 
 export function IconField() {

@@ -2,6 +2,7 @@ import type { OpenProblem } from "@ondeixo/contract";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { Divider } from "react-native-paper";
 import { useChange } from "../../hooks/use-change";
 import { judgePoint, resolveProblem, useOpenProblems } from "../../hooks/use-moderation";
 import { useNow } from "../../hooks/use-now";
@@ -54,13 +55,14 @@ function ProblemCard({ report: { id, kind, text, created_at, point } }: { report
           {wordAge(t, created_at, now)}
         </Text>
       </View>
+      {text !== "" && <Text variant="bodyLarge">“{text}”</Text>}
+      <Divider />
       <Touchable role="link" onPress={() => router.navigate(`/points/${point.id}`)}>
         <Text variant="titleMedium" tone="brand">
           {point.name}
         </Text>
         <Text tone="neutral">{wordAddress(point)}</Text>
       </Touchable>
-      {text !== "" && <Text variant="bodyLarge">“{text}”</Text>}
       <PointEditButtons point={point} reportId={id} />
       <View style={layout.wrap}>
         {point.status === "approved" && (

@@ -1,4 +1,4 @@
-import { WEEK_FROM_MONDAY, type HoursEntry } from "@ondeixo/rules";
+import { WEEK_FROM_MONDAY, joinAtMidnight, type HoursEntry } from "@ondeixo/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useAppTheme } from "../../lib/theme";
@@ -10,11 +10,12 @@ import { Text } from "../Text";
 export function WeekHours({ hours, today }: { hours: HoursEntry[]; today?: number }) {
   const { t } = useTranslation();
   const { tones } = useAppTheme();
+  const shifts = joinAtMidnight(hours);
   return (
     <Card style={styles.week}>
       {WEEK_FROM_MONDAY.map((weekday) => {
         const isToday = weekday === today;
-        const ranges = hours
+        const ranges = shifts
           .filter((entry) => entry.weekday === weekday)
           .map(({ opens, closes }) => `${opens}–${closes}`);
         return (

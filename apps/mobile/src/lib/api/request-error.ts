@@ -1,7 +1,7 @@
 import { errorSchema, type ErrorCode } from "@ondeixo/contract";
 import { isAxiosError } from "axios";
 
-export class RequestError extends Error {
+class RequestError extends Error {
   constructor(
     /** One of the API's error codes, or "network" when our server gave no answer. */
     readonly code: string,
