@@ -26,6 +26,7 @@ export function SearchBox({ label, ...input }: SearchBoxProps) {
         autoCapitalize="none"
         autoCorrect={false}
         maxLength={200}
+        maxFontSizeMultiplier={1.3}
         style={[styles.input, { color: colors.onSurface }]}
         {...input}
       />

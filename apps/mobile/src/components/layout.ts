@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 
 /** Arrangements that many components share. */
 export const layout = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   hidden: { display: "none" },
   shrink: { flexShrink: 1 },
   centred: { textAlign: "center" },

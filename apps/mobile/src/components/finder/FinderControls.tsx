@@ -49,7 +49,9 @@ export function FinderControls({ finder, view, onViewChange }: FinderControlsPro
         >
           {roomy && <Icon name={iconOf(category)} tone={category.group} size={22} />}
           <View style={layout.fill}>
-            <Text variant="labelLarge">{name}</Text>
+            <Text variant="labelLarge" maxFontSizeMultiplier={1.5}>
+              {name}
+            </Text>
             {near && (
               <Text variant="bodySmall" tone="brand" numberOfLines={1}>
                 {near}
