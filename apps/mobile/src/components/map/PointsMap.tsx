@@ -30,20 +30,15 @@ export function PointsMap({ listings, group, onFocus, onTouch, ...view }: Points
   const [bounds, setBounds] = useState(view.focus);
   const [width, setWidth] = useState(USUAL_WIDTH);
   const [neighbours, setNeighbours] = useState<Listing[]>();
-  const { pins, clusters } = useClusters(listings, color, bounds, width);
+  const { pins, openCluster } = useClusters(listings, color, bounds, width);
   const closeSheet = () => setNeighbours(undefined);
 
-  function openPin({ id }: MapPin) {
-    const cluster = clusters.get(id);
-    if (!cluster) router.navigate(`/points/${id}`);
-    else if (!cluster.separable) setNeighbours(cluster.members);
-    else
-      onFocus(
-        boundsAround(
-          cluster.members.map(({ point }) => point),
-          CLOSEST_VIEW_METERS,
-        ),
-      );
+  function openPin(pin: MapPin) {
+    if (!pin.count) return router.navigate(`/points/${pin.id}`);
+    const { members, separable } = openCluster(pin);
+    const points = members.map(({ point }) => point);
+    if (separable) onFocus(boundsAround(points, CLOSEST_VIEW_METERS));
+    else setNeighbours(members);
   }
 
   return (
