@@ -1,9 +1,10 @@
 import type { MapLevel } from "@ondeixo/contract";
+import { readFile } from "node:fs/promises";
 import { CATALOGUE_FILE } from "../paths";
 import { createCityTest } from "./boundary";
 import { createGeocoder, type Geocoder } from "./geocoder/geocoder";
 import { buildStreets } from "./import/build-streets";
-import { readAddresses } from "./import/read-addresses";
+import { parseAddresses } from "./import/parse-addresses";
 import { readMapIndex, type MapIndex } from "./map-index";
 import { createMunicipalityFinder, type MunicipalityFinder } from "./municipality";
 import { createRoadRouter, type Router } from "./router/router";
@@ -34,6 +35,7 @@ export async function loadAtlas(mapFolder?: string): Promise<Atlas> {
 
 /** The only streets are those of the catalogue's own addresses. */
 async function basicIndex(): Promise<MapIndex> {
-  const { addresses } = await readAddresses(CATALOGUE_FILE);
+  // Our own file is UTF-8, and the importer's encoding detector would cost a server 50 MB.
+  const { addresses } = parseAddresses(await readFile(CATALOGUE_FILE, "utf8"), CATALOGUE_FILE);
   return { boundary: [], bairros: [], roads: [], ...buildStreets([], addresses) };
 }

@@ -1,6 +1,6 @@
 import type { Place } from "@ondeixo/contract";
 import type { Position } from "@ondeixo/rules";
-import { sortedIndexBy } from "es-toolkit/compat";
+import sortedIndexBy from "es-toolkit/compat/sortedIndexBy";
 import { closestTo, flatMeters, middleOf } from "../geometry";
 import type { Door, Street } from "../map-index";
 import { stepsOf } from "../street-shape";

@@ -5,7 +5,7 @@ import { isCode, readName } from "../geocoder/words";
 import { flatMeters, indexByBox, metersToClosest, middleOf, toPosition } from "../geometry";
 import type { MapIndex, Street } from "../map-index";
 import { cornersOf, stepsOf } from "../street-shape";
-import type { Address } from "./read-addresses";
+import type { Address } from "./parse-addresses";
 import type { Way } from "./read-osm";
 import { streetKey, tidyStreetName } from "./street-names";
 

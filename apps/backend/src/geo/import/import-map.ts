@@ -6,7 +6,8 @@ import { areaContains } from "../geometry";
 import type { MapIndex } from "../map-index";
 import { buildRoads } from "./build-roads";
 import { buildStreets } from "./build-streets";
-import { readAddresses, type Address } from "./read-addresses";
+import type { Address } from "./parse-addresses";
+import { readAddresses } from "./read-addresses";
 import { readBairros } from "./read-bairros";
 import { readOsm } from "./read-osm";
 

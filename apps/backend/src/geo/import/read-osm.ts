@@ -3,7 +3,7 @@ import { round } from "es-toolkit";
 import { UsageError } from "../../program";
 import { meanOf, toPosition } from "../geometry";
 import type { Line } from "../map-index";
-import type { Address } from "./read-addresses";
+import type { Address } from "./parse-addresses";
 import { streamPbf, type OsmElement, type Tags } from "./pbf";
 import { isInRegion } from "./region";
 
