@@ -1,5 +1,6 @@
 import { COLLECTOR_STATUSES } from "@ondeixo/contract";
 import { DAY_MS } from "@ondeixo/rules";
+import { sql } from "kysely";
 import { afterAll, expect, test } from "vitest";
 import { codeIn, createTestBackend, SAMPLE_COLLECTOR } from "./support/backend";
 import { addCompany } from "./support/company";
@@ -133,4 +134,18 @@ test("writes that race the deletion of their company get a clean answer", async 
     ]);
     expect(Math.max(...replies.map(({ status }) => status))).toBeLessThan(500);
   }
+});
+
+test("the 5,000th collector can be sent twice, and the next is refused", async () => {
+  const { manager, collector } = await addCompany(backend);
+  await sql`insert into collectors (id, company_id, label, lat, lon, category_ids, status, status_updated_at)
+    select gen_random_uuid(), company_id, label, lat, lon, category_ids, status, status_updated_at
+    from collectors, generate_series(1, 4998) where id = ${collector.id}`.execute(db);
+  const create = async (key) =>
+    (await manager.call("POST", "/collectors", SAMPLE_COLLECTOR, { "Idempotency-Key": key })).body;
+
+  const last = await create("last");
+  expect(last.label).toBe(SAMPLE_COLLECTOR.label);
+  expect(await create("last")).toEqual(last);
+  expect((await create("next")).code).toBe("too_many_collectors");
 });

@@ -6,7 +6,7 @@ import { CATALOGUE_FILE } from "../src/paths";
 import { createTestBackend } from "./support/backend";
 import { createScratchFolder } from "./support/files";
 
-const { db, services, addPoint, stop } = await createTestBackend();
+const { db, services, addPerson, addPoint, stop } = await createTestBackend();
 const folder = createScratchFolder();
 afterAll(() => stop().then(folder.remove));
 
@@ -158,4 +158,24 @@ test("an export is safe in a spreadsheet, and imports again without loss", async
   await importPoints(services, file);
   expect(await essentials()).toEqual(before);
   expect(await exportPoints(db)).toBe(csv);
+});
+
+test.each([
+  ["its owner deleted", "approved", (owner, id) => owner.call("DELETE", `/points/${id}`)],
+  [
+    "went with its owner's account",
+    "pending",
+    (owner) => owner.call("DELETE", "/me", { password: owner.password }),
+  ],
+])("an old export does not bring back a point that %s", async (_, status, remove) => {
+  const owner = await addPerson();
+  const { id, name } = await addPoint({ owner_uid: owner.user.uid });
+  const file = folder.write("export.csv", await exportPoints(db));
+  await db.updateTable("points").set({ status }).execute();
+  await remove(owner, id);
+
+  expect((await importPoints(services, file)).removed).toHaveLength(1);
+  expect(await stored()).toEqual([]);
+  const records = await db.selectFrom("imported_rows").selectAll().execute();
+  expect(JSON.stringify(records)).not.toContain(name);
 });

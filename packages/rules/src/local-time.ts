@@ -13,7 +13,7 @@ const OTHER_UTC_OFFSETS: Record<string, number> = {
   RR: -4,
 };
 
-export type LocalTime = {
+type LocalTime = {
   year: number;
   /** 1 to 12. */
   month: number;

@@ -1,6 +1,6 @@
 import type { HoursEntry } from "./hours";
 
-export type PointStatus = "pending" | "approved" | "rejected";
+type PointStatus = "pending" | "approved" | "rejected";
 
 /** Public words and places that a moderator has to see first. Hours and phone go straight through. */
 const REVIEWED = ["name", "address", "neighbourhood", "lat", "lon", "note"] as const;

@@ -2,6 +2,7 @@ import type { SignIn, SignUp, SignedIn, User } from "@ondeixo/contract";
 import { hashPassword, isPasswordOf } from "../auth/passwords";
 import { startSignIn } from "../auth/sign-ins";
 import { lockUser } from "../auth/users";
+import { deletePoint } from "../catalogue/delete-point";
 import { USER_COLUMNS } from "../database/columns";
 import type { Db } from "../database/schema";
 import { ApiError } from "../http/api-error";
@@ -53,11 +54,14 @@ export async function deleteAccount(
   await inTransaction(services, async ({ db }) => {
     const { company_id, company_role } = await lockUser(db, uid);
     if (company_id && company_role === "manager") await deleteCompany(db, company_id);
-    await db
-      .deleteFrom("points")
+    const unapproved = await db
+      .selectFrom("points")
+      .select("id")
       .where("owner_uid", "=", uid)
       .where("status", "<>", "approved")
+      .forUpdate()
       .execute();
+    for (const { id } of unapproved) await deletePoint(db, id);
     await db.deleteFrom("users").where("uid", "=", uid).execute();
   });
 }

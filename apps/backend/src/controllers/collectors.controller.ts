@@ -46,6 +46,7 @@ export function createCollector(
       .selectFrom("collectors")
       .select(db.fn.countAll<number>().as("count"))
       .where("company_id", "=", key.company_id)
+      .where("id", "<>", key.id)
       .executeTakeFirstOrThrow();
     if (count >= MOST_COLLECTORS) throw new ApiError("too_many_collectors");
 

@@ -2,7 +2,7 @@ import type { OwnPoint, PointEdit, PointInput, User } from "@ondeixo/contract";
 import { isUnchanged, statusAfterEdit } from "@ondeixo/rules";
 import { pick } from "es-toolkit";
 import { lockUser } from "../auth/users";
-import { ownIdentity } from "../catalogue/identity";
+import { deletePoint } from "../catalogue/delete-point";
 import { insertPoints, placePoint, updatePoint } from "../catalogue/write-point";
 import { OWN_COLUMNS, PUBLIC_COLUMNS } from "../database/columns";
 import type { Db } from "../database/schema";
@@ -54,9 +54,8 @@ export function editPoint(
 export function removePoint(services: Services, user: User, id: string): Promise<void> {
   return inTransaction(services, async ({ db }) => {
     const point = await getEditablePoint(db, user, id);
-    if (point.status === "approved" && point.owner_uid !== user.uid)
-      await keepOutOfImports(db, point);
-    await db.deleteFrom("points").where("id", "=", id).execute();
+    const takenDown = point.status === "approved" && point.owner_uid !== user.uid;
+    await deletePoint(db, point.id, takenDown ? pick(point, PUBLIC_COLUMNS) : undefined);
   });
 }
 
@@ -95,17 +94,4 @@ async function requireRoomInQueue(db: Db, { uid }: User): Promise<void> {
     .where("status", "=", "pending")
     .execute();
   if (pending.length >= MOST_PENDING) throw new ApiError("too_many_pending");
-}
-
-/** An imported point has this record already. A contributed one could come back in an old export. */
-async function keepOutOfImports(db: Db, point: OwnPoint): Promise<void> {
-  await db
-    .insertInto("imported_rows")
-    .values({
-      identity: ownIdentity(point.id),
-      point_id: point.id,
-      fields: JSON.stringify(pick(point, PUBLIC_COLUMNS)),
-    })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
 }

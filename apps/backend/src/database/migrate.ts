@@ -18,6 +18,8 @@ export async function migrate(db: Db): Promise<string[]> {
 export async function requireCurrentSchema(db: Db): Promise<void> {
   const known = await migratorFor(db).getMigrations();
   if (known.some(({ executedAt }) => !executedAt)) {
-    throw new UsageError("The database is not up to date. Run: npm run admin -- migrate");
+    throw new UsageError(
+      "The database is not up to date. Run: npm run admin -- migrate (in Docker: node dist/admin.js migrate)",
+    );
   }
 }

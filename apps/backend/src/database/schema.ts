@@ -36,8 +36,11 @@ type ImportedRowsTable = {
   identity: string;
   /** Null once the point is removed. */
   point_id: string | null;
-  /** The values that imports last wrote. A point that differs from them was edited by a person. */
-  fields: JSONColumnType<PointInput & Provenance>;
+  /**
+   * The values that imports last wrote. A point that differs from them was edited by a person.
+   * JSON null for a contributed point whose details were deleted with it.
+   */
+  fields: JSONColumnType<(PointInput & Provenance) | null>;
 };
 
 type UsersTable = Omit<User, "uid" | "is_moderator"> & {

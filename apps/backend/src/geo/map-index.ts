@@ -26,7 +26,7 @@ export type Road = {
   line: Line;
 };
 
-export type Postcode = { cep: string; lat: number; lon: number; street: string | null };
+type Postcode = { cep: string; lat: number; lon: number; street: string | null };
 
 export type MapIndex = {
   /** Empty when no file gave the whole boundary. */

@@ -5,7 +5,7 @@ import KDBush from "kdbush";
 type Reach = { limit?: number; meters?: number };
 
 /** The items around a position, nearest first. */
-export type NearestFinder<T> = (from: Position, reach?: Reach) => T[];
+type NearestFinder<T> = (from: Position, reach?: Reach) => T[];
 
 export function indexByPosition<T extends Position>(items: readonly T[]): NearestFinder<T> {
   const index = new KDBush(items.length);

@@ -7,7 +7,7 @@ import { UsageError } from "../program";
 const SHUTDOWN_GRACE_MS = 15_000;
 const IDLE_SWEEP_MS = 50;
 
-export type Listener = { port: number; close(): Promise<void> };
+type Listener = { port: number; close(): Promise<void> };
 
 export async function listen(
   app: { fetch: Parameters<typeof getRequestListener>[0] },

@@ -10,7 +10,7 @@ const DAY_FIRST = ["d M yyyy", "d M yy"];
 const MONTH_FIRST = ["M d yyyy", "M d yy"];
 const TIME_OF_DAY = /[T ]\d\d?:\d\d.*$/;
 
-export type DateReader = { read(text: string): string | null; assumesDayFirst: boolean };
+type DateReader = { read(text: string): string | null; assumesDayFirst: boolean };
 
 /** Sees a file's dates together, since one "25/03/2024" settles what "01/02/2024" means. */
 export function createDateReader(texts: string[]): DateReader {

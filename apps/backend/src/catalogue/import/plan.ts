@@ -6,8 +6,8 @@ import { isAnotherPlace, pairTwins } from "./likeness";
 import { mergeRow } from "./merge";
 import type { ImportedFields, ParsedRow } from "./parse-rows";
 
-type ImportRecord = { identity: string; point_id: string | null; fields: ImportedFields };
-export type Known = { points: Point[]; records: ImportRecord[] };
+type ImportRecord = { identity: string; point_id: string | null; fields: ImportedFields | null };
+type Known = { points: Point[]; records: ImportRecord[] };
 
 export type Step = { row: ParsedRow; why?: string } & (
   | { outcome: "added" | "unchanged" | "edited" | "removed" | "duplicate" | "invalid" }
@@ -34,7 +34,8 @@ export function planImport(rows: ParsedRow[], known: Known, keepDuplicates: bool
     seen.set(row.identity, row);
 
     const record = records.get(row.identity);
-    if (record) return planReimport(row, record.fields, points.get(record.point_id ?? ""));
+    if (record?.fields) return planReimport(row, record.fields, points.get(record.point_id ?? ""));
+    if (record) return { row, outcome: "removed" };
     // A contributed point in one of our exports. It is its owner's to change, not a file's.
     const own = byOwnIdentity.get(row.identity);
     if (own) return { row, outcome: isUnchanged(own, row.point) ? "unchanged" : "edited" };
@@ -57,7 +58,7 @@ function fromOtherSources(rows: ParsedRow[], { points, records }: Known): Import
     ),
     ...records
       .filter(({ point_id, identity }) => !point_id && !inFile.has(identity))
-      .map(({ fields }) => fields),
+      .flatMap(({ fields }) => fields ?? []),
   ];
 }
 

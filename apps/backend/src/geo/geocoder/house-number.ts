@@ -5,7 +5,7 @@ import { closestTo, flatMeters, middleOf } from "../geometry";
 import type { Door, Street } from "../map-index";
 import { stepsOf } from "../street-shape";
 
-export type Spot = {
+type Spot = {
   position: Position;
   precision: Place["precision"];
   /** From 0 to 1. */ fit: number;

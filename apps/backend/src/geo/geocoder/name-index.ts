@@ -2,10 +2,10 @@ import { fold } from "@ondeixo/rules";
 import SearchableMap from "minisearch/SearchableMap";
 import { beginnings, isCode, isNumber, normalise, type Name } from "./words";
 
-export type NameMatch<T> = { item: T; score: number };
+type NameMatch<T> = { item: T; score: number };
 
 /** `unfinished` lets the last word be the start of one, and the name go on after it. */
-export type NameFinder<T> = (name: Name, unfinished?: boolean) => NameMatch<T>[];
+type NameFinder<T> = (name: Name, unfinished?: boolean) => NameMatch<T>[];
 
 const MAIN_TYPES = ["Rua", "Avenida", "Estrada", "Rodovia"];
 const LEAST_SCORE = 0.4;

@@ -8,7 +8,7 @@ import { streamPbf, type OsmElement, type Tags } from "./pbf";
 import { isInRegion } from "./region";
 
 export type Way = { nodeIds: number[]; line: Line; tags: Tags };
-export type Osm = { ways: Way[]; addresses: Address[]; boundary: Ring[] };
+type Osm = { ways: Way[]; addresses: Address[]; boundary: Ring[] };
 
 /** Keeps only the region as it reads, so that a whole state's extract fits in memory. */
 export async function readOsm(path: string, onProgress: (part: number) => void): Promise<Osm> {
