@@ -11,7 +11,7 @@ import { Footer } from "./Footer";
 import { layout } from "./layout";
 import { Heading } from "./Text";
 
-export type FrameProps = {
+type FrameProps = {
   title: string;
   /** A tab's own screen has a large title and no way back. */
   tab?: boolean;

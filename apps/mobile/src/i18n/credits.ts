@@ -15,7 +15,7 @@ ${MAPS}
 
 ## Orientações
 
-Cada artigo lista suas fontes. Nenhum profissional de saúde ou bombeiro revisou os primeiros socorros. Em uma emergência, ligue [192](tel:192) ou [193](tel:193).
+As fontes ficam no fim dos artigos. O que não tem fonte é precaução nossa. Nenhum profissional de saúde ou bombeiro revisou os primeiros socorros. Em uma emergência, ligue [192](tel:192) ou [193](tel:193).
 
 ## Letra e ícones
 
@@ -32,7 +32,7 @@ ${MAPS}
 
 ## Guidance
 
-Each article lists its sources. No clinician or firefighter has reviewed the first aid. In an emergency, call [192](tel:192) or [193](tel:193).
+Sources are at the end of the articles. What has none is our own precaution. No clinician or firefighter has reviewed the first aid. In an emergency, call [192](tel:192) or [193](tel:193).
 
 ## Type and icons
 

@@ -10,6 +10,7 @@ export const pt = {
 ## Com conta
 
 - Guardamos seu nome, seu e-mail e um hash da senha, nunca a senha.
+- Nos formulários, a posição exata do marcador vai ao servidor para achar o endereço e pontos repetidos. Ela só fica guardada se você salvar.
 - Um ponto que você cadastra fica público depois de aprovado, com a posição exata do marcador e sem o seu nome. A moderação vê o seu nome. Os problemas que você informa ficam ligados à conta.
 - Em uma empresa, a equipe vê o seu nome no histórico dos coletores, e a gerência vê o seu e-mail. Convites e relatórios levam o nome e o e-mail de quem gerencia.
 - Só enviamos e-mail para trocar a senha, convidar e entregar relatórios. Um convite é apagado depois de 7 dias.
@@ -36,6 +37,7 @@ export const en: typeof pt = {
 ## With an account
 
 - We keep your name, your e-mail address and a hash of your password, never the password.
+- In a form, the pin's exact position goes to the server, to find its address and any duplicates. It is kept only if you save.
 - A point that you add is public once approved, with the exact position of its pin and without your name. Moderators see your name. Problems that you report are linked to your account.
 - In a company, the team sees your name in collectors' histories, and the manager sees your e-mail address. Invites and reports carry the manager's name and address.
 - We send e-mail only for password resets, invites and reports. An invite is deleted after 7 days.

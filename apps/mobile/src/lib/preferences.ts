@@ -5,7 +5,7 @@ const preferencesSchema = z
   .object({ language: z.enum(["pt", "en"]), finderView: z.enum(["map", "list"]) })
   .partial();
 
-export type Preferences = z.infer<typeof preferencesSchema>;
+type Preferences = z.infer<typeof preferencesSchema>;
 export type FinderView = NonNullable<Preferences["finderView"]>;
 
 export async function loadPreferences() {
