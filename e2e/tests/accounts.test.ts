@@ -74,7 +74,7 @@ test.each([
   expect(await field(page, "Name of the point").inputValue()).toBe(name);
 });
 
-test("the next person on the same phone sees nothing of the last", async () => {
+test("the next person on the same phone returns to their tab, and sees nothing of the last", async () => {
   const [last, next] = [await addPerson(), await addPerson()];
   await addPoint({ name: "Segredo", status: "pending", owner_uid: last.user.uid });
   const page = await site.open("/my-points", { signedIn: last });
@@ -85,6 +85,7 @@ test("the next person on the same phone sees nothing of the last", async () => {
   await button(page, /^Sign in/).click();
   await page.route("**/me/points", () => {});
   await signIn(page, next);
+  await expectText(page, next.email);
   await tab(page, "My points").click();
   await page.getByRole("progressbar").waitFor();
 

@@ -12,7 +12,10 @@ export default function RootLayout() {
     <AppShell>
       <Stack
         screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <PerPerson>{children}</PerPerson>}
+        // The tabs do this for each of their screens, so that the chosen tab is kept.
+        screenLayout={({ route, children }) =>
+          route.name === "(tabs)" ? children : <PerPerson>{children}</PerPerson>
+        }
       />
       <WarmUp />
     </AppShell>
