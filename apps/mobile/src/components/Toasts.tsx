@@ -11,7 +11,8 @@ const BELOW_HEADER = 64;
 export function Toasts() {
   return (
     <View style={styles.layer}>
-      <FlashMessage position="top" MessageComponent={Toast} />
+      {/* When animated, it drops a message that arrives while the last one is leaving. */}
+      <FlashMessage position="top" animated={false} MessageComponent={Toast} />
     </View>
   );
 }
