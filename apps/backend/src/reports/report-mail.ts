@@ -58,11 +58,10 @@ function wordReport({ company, manager, period, collectors }: Report) {
     subject: words.subject(company.name),
     period: words.period(format(period.start), format(period.end)),
     countsTitle: words.now,
-    counts: COLLECTOR_STATUSES.map((status) => ({
-      status,
-      name: words.statuses[status],
-      count: having(status).length,
-    })),
+    counts: COLLECTOR_STATUSES.map((status) => {
+      const count = having(status).length;
+      return { status, count, name: words.statuses(count)[status] };
+    }),
     changes: `${words.changes}: ${sumBy(collectors, ({ changes }) => changes)}`,
     tables,
     footnote: words.footnote(manager),

@@ -4,7 +4,10 @@ const pt = {
   subject: (company: string) => `Relatório dos coletores: ${company}`,
   period: (start: string, end: string) => `De ${start} a ${end}, no horário de Fortaleza`,
   now: "Situação agora",
-  statuses: { available: "Disponíveis", partial: "Parcialmente cheios", full: "Cheios" },
+  statuses: (count: number) =>
+    count === 1
+      ? { available: "Disponível", partial: "Parcialmente cheio", full: "Cheio" }
+      : { available: "Disponíveis", partial: "Parcialmente cheios", full: "Cheios" },
   fullNow: "Cheios agora",
   noneFull: "Nenhum coletor está cheio.",
   since: (time: string) => `desde ${time}`,
@@ -19,7 +22,7 @@ const en: typeof pt = {
   subject: (company) => `Collector report: ${company}`,
   period: (start, end) => `From ${start} to ${end}, Fortaleza time`,
   now: "Status now",
-  statuses: { available: "Available", partial: "Partially full", full: "Full" },
+  statuses: () => ({ available: "Available", partial: "Partially full", full: "Full" }),
   fullNow: "Full now",
   noneFull: "No collector is full.",
   since: (time) => `since ${time}`,

@@ -24,9 +24,9 @@ export const pt = {
     full: "Cheio",
   },
   counts: {
-    available: "Disponíveis",
-    partial: "Parciais",
-    full: "Cheios",
+    available: { one: "Disponível", many: "Disponíveis" },
+    partial: { one: "Parcial", many: "Parciais" },
+    full: { one: "Cheio", many: "Cheios" },
   },
 };
 
@@ -56,8 +56,8 @@ export const en: typeof pt = {
     full: "Full",
   },
   counts: {
-    available: "Available",
-    partial: "Partial",
-    full: "Full",
+    available: { one: "Available", many: "Available" },
+    partial: { one: "Partial", many: "Partial" },
+    full: { one: "Full", many: "Full" },
   },
 };

@@ -22,6 +22,7 @@ export function StatusCounts({ collectors, filter, onFilter }: StatusCountsProps
   return (
     <View style={layout.wrap}>
       {FULLEST_FIRST.map((status) => {
+        const count = collectors.filter((collector) => collector.status === status).length;
         const chosen = status === filter;
         const { soft, ink } = tones[STATUS_TONES[status]];
         const color = chosen ? colors.onPrimary : ink;
@@ -34,10 +35,10 @@ export function StatusCounts({ collectors, filter, onFilter }: StatusCountsProps
             style={[styles.count, { backgroundColor: chosen ? ink : soft }]}
           >
             <Text variant="headlineMedium" color={color}>
-              {collectors.filter((collector) => collector.status === status).length}
+              {count}
             </Text>
             <Text strong color={color}>
-              {t(`collector.counts.${status}`)}
+              {t(`collector.counts.${status}.${count === 1 ? "one" : "many"}`)}
             </Text>
           </Card>
         );
