@@ -32,7 +32,7 @@ export const finderScenes: Scene[] = [
     path: "/categories/lamps",
     steps: (page) => button(page, /categor(y|ia)$/).click(),
   },
-  { name: "list", path: "/categories/oil", time, steps: showList },
+  { name: "list", path: "/categories/debris", time, steps: showList },
   { name: "list-loading", path: "/categories/oil", prepare: stall, steps: showList },
   {
     name: "list-none-open",
@@ -51,7 +51,7 @@ export const finderScenes: Scene[] = [
     },
   },
   { name: "origin", path: "/origin", steps: (page) => page.getByRole("searchbox").fill("santos") },
-  { name: "point", path: "/categories/oil", time, steps: openFirst },
+  { name: "point", path: "/categories/debris", time, steps: openFirst },
   { name: "point-no-hours", path: "/categories/electronics", time, steps: openFirst },
   { name: "point-holiday", path: "/categories/tyres", time: "2027-03-25T10:00", steps: openFirst },
   {
