@@ -45,7 +45,7 @@ export function createMunicipalityFinder(
     if (foreign) return null;
 
     const named = fold(position.city ?? "");
-    const nearlyAsClose = townsAround(position, { meters: near.meters * 3 });
+    const nearlyAsClose = named ? townsAround(position, { meters: near.meters * 3 }) : [];
     const { city, state } = nearlyAsClose.find((town) => fold(town.city) === named) ?? near.town;
     return { city, state };
   };

@@ -1,10 +1,14 @@
-export const pt = {
+const inBothLanguages = {
   meters: "{{value, number}} m",
   kilometers: "{{value, number}} km",
   calendarDate: "{{value, date}}",
   minutes: "{{minutes}} min",
   hours: "{{hours}}\u00a0h",
   hoursAndMinutes: "{{hours}} h {{minutes}} min",
+};
+
+export const pt = {
+  ...inBothLanguages,
   justNow: "agora mesmo",
   ago: "há {{time}}",
   days_one: "{{count}} dia",
@@ -12,12 +16,7 @@ export const pt = {
 };
 
 export const en: typeof pt = {
-  meters: "{{value, number}} m",
-  kilometers: "{{value, number}} km",
-  calendarDate: "{{value, date}}",
-  minutes: "{{minutes}} min",
-  hours: "{{hours}}\u00a0h",
-  hoursAndMinutes: "{{hours}} h {{minutes}} min",
+  ...inBothLanguages,
   justNow: "just now",
   ago: "{{time}} ago",
   days_one: "{{count}} day",

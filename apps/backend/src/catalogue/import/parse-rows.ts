@@ -43,6 +43,7 @@ export type ParsedRow = {
 };
 
 const MAX_ID_LENGTH = 200;
+const sourceIdSchema = optionalText(MAX_ID_LENGTH);
 const SOUTH_OF_BRAZIL = -34;
 
 export function parseRows(selected: SelectedRow[], categories: CategoryContent[], atlas: Atlas) {
@@ -132,6 +133,6 @@ function readDegrees(texts: FieldTexts, field: "lat" | "lon"): number | undefine
 
 function identityOf({ source_id }: FieldTexts, { name, lat, lon }: ImportedFields): string {
   if (!source_id) return `${fold(name)}@${lat.toFixed(5)},${lon.toFixed(5)}`;
-  if (optionalText(MAX_ID_LENGTH).safeParse(source_id).success) return source_id;
+  if (sourceIdSchema.safeParse(source_id).success) return source_id;
   throw new RowError(`source_id must be plain text of at most ${MAX_ID_LENGTH} characters`);
 }

@@ -101,14 +101,9 @@ function scoreWords(
 
   const [extra, missing] = [typed.length - matched, words.length - matched];
   if (extra > 0) return extra === 1 && missing === 0 && matched > 1 ? sureness / matched - 0.4 : 0;
-  // "Rua 13" is not "Rua 13 de Maio", unless the person is still typing it.
-  if (
-    missing > 0 &&
-    (typed.every(isCode) || words.some(isNumber)) &&
-    !(unfinished && next === matched)
-  )
-    return 0;
   const isStart = unfinished && next === matched;
+  // "Rua 13" is not "Rua 13 de Maio", unless the person is still typing it.
+  if (missing > 0 && (typed.every(isCode) || words.some(isNumber)) && !isStart) return 0;
   return sureness / matched - 0.04 * missing - (missing > 0 && !isStart ? 0.16 : 0);
 }
 

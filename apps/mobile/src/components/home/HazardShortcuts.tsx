@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 import { useCategoryText } from "../../hooks/use-language";
 import { iconOf } from "../../lib/icons";
 import { IconDisc } from "../Icon";
+import { layout } from "../layout";
 import { Section } from "../Section";
 import { Text } from "../Text";
 import { Touchable } from "../Touchable";
@@ -38,7 +39,7 @@ export function HazardShortcuts({ categories }: { categories: CategoryContent[] 
             style={[styles.shortcut, { width: 76 * fontScale }]}
           >
             <IconDisc name={iconOf(category)} tone="hazardous" size={56} />
-            <Text variant="labelMedium" style={styles.name}>
+            <Text variant="labelMedium" style={layout.centred}>
               {textOf(category).name}
             </Text>
           </Touchable>
@@ -52,5 +53,4 @@ const styles = StyleSheet.create({
   bleed: { marginHorizontal: -16, marginBottom: -8 },
   row: { paddingHorizontal: 8 },
   shortcut: { alignItems: "center", gap: 4 },
-  name: { textAlign: "center" },
 });
